@@ -1,0 +1,3 @@
+const Attachments = () => null;
+
+export { Attachments };

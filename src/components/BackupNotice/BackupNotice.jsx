@@ -1,0 +1,3 @@
+const BackupNotice = () => null;
+
+export { BackupNotice };

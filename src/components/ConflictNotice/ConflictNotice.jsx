@@ -1,0 +1,3 @@
+const ConflictNotice = () => null;
+
+export { ConflictNotice };

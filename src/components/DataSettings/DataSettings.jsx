@@ -1,0 +1,3 @@
+const DataSettings = () => null;
+
+export { DataSettings };

@@ -1,0 +1,3 @@
+const DuePayments = () => null;
+
+export { DuePayments };

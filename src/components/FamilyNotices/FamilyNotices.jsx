@@ -1,0 +1,3 @@
+const FamilyNotices = () => null;
+
+export { FamilyNotices };

@@ -1,0 +1,3 @@
+const FamilySettings = () => null;
+
+export { FamilySettings };

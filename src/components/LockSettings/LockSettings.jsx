@@ -1,0 +1,3 @@
+const LockSettings = () => null;
+
+export { LockSettings };

@@ -1,0 +1,3 @@
+const PlanSettings = () => null;
+
+export { PlanSettings };

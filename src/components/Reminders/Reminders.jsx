@@ -1,0 +1,3 @@
+const Reminders = () => null;
+
+export { Reminders };

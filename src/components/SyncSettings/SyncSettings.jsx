@@ -1,0 +1,3 @@
+const SyncSettings = () => null;
+
+export { SyncSettings };

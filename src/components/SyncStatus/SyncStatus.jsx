@@ -1,0 +1,3 @@
+const SyncStatus = () => null;
+
+export { SyncStatus };

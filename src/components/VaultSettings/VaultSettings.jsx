@@ -1,0 +1,3 @@
+const VaultSettings = () => null;
+
+export { VaultSettings };

@@ -1,0 +1,3 @@
+const family = {};
+
+export { family };

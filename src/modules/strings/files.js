@@ -1,0 +1,3 @@
+const files = {};
+
+export { files };

@@ -1,0 +1,3 @@
+const lock = {};
+
+export { lock };

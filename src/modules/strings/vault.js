@@ -1,0 +1,3 @@
+const vault = {};
+
+export { vault };

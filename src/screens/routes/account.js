@@ -1,0 +1,3 @@
+const accountRoutes = [];
+
+export { accountRoutes };

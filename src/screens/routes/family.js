@@ -1,0 +1,3 @@
+const familyRoutes = [];
+
+export { familyRoutes };

@@ -1,0 +1,3 @@
+const filesRoutes = [];
+
+export { filesRoutes };

@@ -1,0 +1,3 @@
+const plansRoutes = [];
+
+export { plansRoutes };

@@ -1,0 +1,3 @@
+const syncRoutes = [];
+
+export { syncRoutes };

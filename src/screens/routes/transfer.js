@@ -1,0 +1,3 @@
+const transferRoutes = [];
+
+export { transferRoutes };

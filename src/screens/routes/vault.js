@@ -1,0 +1,3 @@
+const vaultRoutes = [];
+
+export { vaultRoutes };
