@@ -1,0 +1,3 @@
+const Entitlement = () => null;
+
+export { Entitlement };
