@@ -1,3 +1,34 @@
-const vault = {};
+const number = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+
+const vault = {
+  about: 'About',
+  categoryNames: {
+    emergency_medical: 'Emergency & Medical',
+    financial_legal: 'Financial & Legal',
+    home_utilities: 'Home & Utilities',
+    mortgage: 'Mortgage',
+    procedures: 'Family Procedures',
+    services: 'Services & Professionals',
+    travel_accounts: 'Travel & Accounts',
+  },
+  conflictCopy: (title) => `${title} (conflict copy)`,
+  locked: 'Locked – ask an admin to re-share',
+  notes: 'Notes',
+  unnamedCategory: 'Unnamed category',
+
+  invalid: {
+    noLabel: 'Give this field a name.',
+    noTitle: 'Give it a title, so that you can find it again.',
+    tooLarge: (kilobytes) =>
+      `An item holds up to ${kilobytes} KB of text. Split it in two, or attach the text as a PDF.`,
+    tooLong: (max, length) => `Use up to ${number(max)} characters. This has ${number(length)}.`,
+    tooManyFields: (max) => `An item holds up to ${max} fields. Split it in two.`,
+  },
+
+  search: {
+    file: 'File',
+    related: (template, term) => `${template}, related to “${term}”`,
+  },
+};
 
 export { vault };

@@ -1,0 +1,69 @@
+import { openValue } from './fields.js';
+import { HEALTH, NO, YES } from './templates/index.js';
+import { sortItems } from './titles.js';
+import { fold } from '../search/fold.js';
+
+// The order in which a hospital desk asks.
+const CARD_ORDER = ['medical', 'allergy', 'medication', 'healthInsurance', 'insurance'];
+
+const isCover = ({ data }) =>
+  data.template === 'healthInsurance' || (data.template === 'insurance' && openValue(data, 'kind') === HEALTH);
+
+const isMedical = (item) => isCover(item) || ['medical', 'allergy', 'medication'].includes(item.data.template);
+
+const spaced = (text) =>
+  ` ${fold(text)
+    .split(/[\s,;.&/()、]+/)
+    .join(' ')} `;
+
+// An item joins a card only by name: a guess could put one person's allergy on another's card.
+const peopleOf = (items) => {
+  const cards = new Map();
+  const cardFor = (key, name) => cards.get(key) ?? cards.set(key, { items: [], key, name }).get(key);
+
+  for (const item of items) {
+    const about = item.data.about?.trim() ?? '';
+
+    if (about) cardFor(about.normalize('NFC').toLowerCase(), about).items.push(item);
+    else if (item.data.template === 'medical') cardFor(item.id, item.data.title).items.push(item);
+    else if (!isCover(item)) cardFor('', '').items.push(item);
+  }
+
+  for (const cover of items.filter(isCover)) {
+    const covered = spaced(openValue(cover.data, 'covered'));
+    const named = [...cards.values()].filter(({ name }) => name && covered.includes(spaced(name)));
+
+    named.filter((card) => !card.items.includes(cover)).forEach((card) => card.items.push(cover));
+    if (!named.length && !cover.data.about?.trim()) cardFor('', '').items.push(cover);
+  }
+
+  const place = ({ data }) => CARD_ORDER.indexOf(data.template);
+
+  return [...cards.values()]
+    .map((card) => ({ ...card, items: card.items.sort((a, b) => place(a) - place(b)) }))
+    .sort((a, b) => !a.name - !b.name || a.name.localeCompare(b.name));
+};
+
+// `items` are the live items that this member sees. The card with an empty name holds what names nobody.
+const emergencyOf = (items, categories) => {
+  const readable = items.filter(({ locked }) => !locked);
+  const those = (test) => sortItems(readable.filter(test));
+  const emergency = categories.find(({ kind }) => kind === 'emergency_medical')?.id;
+
+  const isEmergencyContact = ({ category, data }) => {
+    if (data.template !== 'contact') return false;
+
+    const answer = openValue(data, 'emergency');
+
+    return answer === YES || (answer !== NO && category === emergency);
+  };
+
+  return {
+    contacts: those(isEmergencyContact),
+    people: peopleOf(those(isMedical)),
+    plans: those(({ data }) => data.template === 'plan'),
+    shutoffs: those(({ data }) => data.template === 'shutoff'),
+  };
+};
+
+export { emergencyOf };

@@ -1,0 +1,61 @@
+import { fold } from './fold.js';
+import { templateOf } from '../items/templates/index.js';
+import { titleOf } from '../items/titles.js';
+import { memoByIdentity } from '../memoByIdentity.js';
+
+const templateWords = memoByIdentity(({ name, words }) => fold(` ${name} ${words}`));
+
+// "Stopcock" belongs to a shutoff that mentions water, or that does not say what it shuts off.
+const relatedWords = (related, text) => {
+  const topics = Object.keys(related);
+  const mentioned = topics.filter((topic) => text.includes(topic));
+
+  return (mentioned.length ? mentioned : topics).map((topic) => ` ${related[topic]}`).join('');
+};
+
+// A secret's value never enters an entry, so nothing later can match or show it. Each word follows a space.
+const entryOf = memoByIdentity((record) => {
+  const { about, fields, notes, template: id } = record.data;
+  const template = templateOf(id);
+
+  let text = ` ${about ?? ''} ${notes ?? ''}`;
+  for (let index = 0; index < fields.length; index += 1) {
+    const field = fields[index];
+    text += field.secret ? ` ${field.label}` : ` ${field.label} ${field.value}`;
+  }
+
+  const title = ` ${fold(titleOf(record))}`;
+  const body = fold(text);
+  const words = template.related
+    ? templateWords(template) + relatedWords(template.related, title + body)
+    : templateWords(template);
+
+  return { body, record, title, words };
+});
+
+const foldedName = memoByIdentity(({ data }) => ` ${fold(data.name)}`);
+
+// Not an index: one list of folded text, which a keystroke scans with the engine's native string search.
+const entriesOf = memoByIdentity((records) => {
+  const entries = [];
+  const files = new Map();
+  const all = Object.values(records);
+
+  for (let index = 0; index < all.length; index += 1) {
+    const record = all[index];
+    if (record.state !== 'live' || record.locked) continue;
+
+    if (record.kind === 'item') entries.push(entryOf(record));
+    else if (record.kind === 'attachment') files.set(record.parent, [...(files.get(record.parent) ?? []), record]);
+  }
+
+  const withFiles = (entry) => {
+    const attached = files.get(entry.record.id);
+
+    return attached ? { ...entry, body: entry.body + attached.map(foldedName).join('') } : entry;
+  };
+
+  return { entries: files.size ? entries.map(withFiles) : entries, files };
+});
+
+export { entriesOf };

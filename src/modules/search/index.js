@@ -1,0 +1,5 @@
+export { entriesOf as prepareSearch } from './entries.js';
+export * from './fold.js';
+export * from './matches.js';
+export { searchItems } from './search.js';
+export * from './typos.js';
