@@ -1,29 +1,22 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
-
-import { isCalendarDate } from './fields.js';
+import { isDay, shiftDay } from '../days.js';
 
 const NEAR_DAYS = 60;
 
 // A secret date would show on Home and on the lock screen, so it reminds of nothing.
-const expiries = (items, last = '9999') => {
+const expiries = (items, lastDay = '9999') => {
   const found = [];
 
   for (const record of items) {
     for (const { key, kind, label, secret, value } of record.data?.fields ?? []) {
-      if (kind === 'expiry' && !secret && value <= last && isCalendarDate(value)) {
-        found.push({ date: value, key, label, record });
+      if (kind === 'expiry' && !secret && value <= lastDay && isDay(value)) {
+        found.push({ day: value, key, label, record });
       }
     }
   }
 
-  return found.sort((a, b) => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0));
+  return found.sort((a, b) => Number(a.day > b.day) - Number(a.day < b.day));
 };
 
-const daysUntil = (date, now) => differenceInCalendarDays(parseISO(date), now);
+const nearExpiries = (items, today) => expiries(items, shiftDay(today, NEAR_DAYS));
 
-const nearExpiries = (items, now) => expiries(items, formatISO(addDays(now, NEAR_DAYS), { representation: 'date' }));
-
-export { daysUntil, expiries, NEAR_DAYS, nearExpiries };
+export { expiries, NEAR_DAYS, nearExpiries };

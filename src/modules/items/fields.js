@@ -1,6 +1,4 @@
-import { format } from 'date-fns/format';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
+import { formatDay, isDay } from '../days.js';
 
 // Every value is text, whatever its kind. `exact` kinds are typed with no help from the keyboard.
 const FIELD_KINDS = {
@@ -24,12 +22,7 @@ const FIELD_KINDS = {
 
 const kindOf = ({ kind }) => FIELD_KINDS[kind] ?? FIELD_KINDS.text;
 
-const isCalendarDate = (value) => /^\d{4}-\d\d-\d\d$/.test(value) && isValid(parseISO(value));
-
-const formatDay = (value) => format(parseISO(value), 'd MMM yyyy');
-
-const displayValue = (field) =>
-  kindOf(field).calendar && isCalendarDate(field.value) ? formatDay(field.value) : field.value;
+const displayValue = (field) => (kindOf(field).calendar && isDay(field.value) ? formatDay(field.value) : field.value);
 
 const linesOf = ({ value }) => value.split(/\r?\n/).filter((line) => line.trim());
 
@@ -55,15 +48,4 @@ const edgeSpaces = (field) => {
   return leading && trailing ? 'both' : leading ? 'leading' : trailing ? 'trailing' : undefined;
 };
 
-export {
-  displayValue,
-  edgeSpaces,
-  FIELD_KINDS,
-  fieldOf,
-  formatDay,
-  isCalendarDate,
-  kindOf,
-  linesOf,
-  mainSecret,
-  openValue,
-};
+export { displayValue, edgeSpaces, FIELD_KINDS, fieldOf, kindOf, linesOf, mainSecret, openValue };

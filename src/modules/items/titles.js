@@ -5,14 +5,12 @@ import { fold } from '../search/fold.js';
 import { TEXT } from '../strings/index.js';
 
 const titleOf = ({ conflictOf, data, locked }) => {
-  if (locked) return TEXT.vault.locked;
+  if (locked) return TEXT.common.locked;
 
   const title = data.title ?? data.payee ?? data.name ?? '';
 
   return conflictOf ? TEXT.vault.conflictCopy(title) : title;
 };
-
-const categoryName = ({ kind, name }) => TEXT.vault.categoryNames[kind] ?? name ?? TEXT.vault.unnamedCategory;
 
 // The second line of a row: who it is about, and the first thing in it that is no secret.
 const summaryOf = ({ data }) => {
@@ -35,4 +33,4 @@ const sortItems = (items) =>
     .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
     .map(({ item }) => item);
 
-export { categoryName, sortItems, summaryOf, titleOf };
+export { sortItems, summaryOf, titleOf };

@@ -1,7 +1,7 @@
 // Letters that Unicode does not split into a base and an accent.
 const PLAIN = { ß: 'ss', æ: 'ae', ð: 'd', ø: 'o', þ: 'th', đ: 'd', ı: 'i', ł: 'l', œ: 'oe', ς: 'σ' };
 
-const NOT_ASCII = /[^ -~\s]/;
+const NOT_ASCII = /[\u0080-\uffff]/;
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, hyphens, apostrophes, and the letters above.
 const FOLDED = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u0652]|[\u2010\u2011\u2018\u2019ßæðøþđıłœς]/g;
 

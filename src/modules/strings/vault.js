@@ -2,19 +2,8 @@ const number = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 
 const vault = {
   about: 'About',
-  categoryNames: {
-    emergency_medical: 'Emergency & Medical',
-    financial_legal: 'Financial & Legal',
-    home_utilities: 'Home & Utilities',
-    mortgage: 'Mortgage',
-    procedures: 'Family Procedures',
-    services: 'Services & Professionals',
-    travel_accounts: 'Travel & Accounts',
-  },
   conflictCopy: (title) => `${title} (conflict copy)`,
-  locked: 'Locked – ask an admin to re-share',
   notes: 'Notes',
-  unnamedCategory: 'Unnamed category',
 
   invalid: {
     noLabel: 'Give this field a name.',
