@@ -4,7 +4,7 @@ const { readdirSync } = require('node:fs');
 const { join } = require('node:path');
 
 const PLAIN_FOLDERS = ['protocol', 'server', 'src/vault', 'src/modules', 'scripts', 'simulator', 'bench', 'plugins'];
-const ESM_ONLY = ['@noble', '@scure'];
+const ESM_ONLY = ['@exodus', '@noble', '@scure'];
 const NEEDS_METRO = ['react-native', '@react-native', '@react-navigation', 'standard-navigation', 'expo', '@expo'];
 const SHIPS_SOURCE = ['@satoshi-ltd/nano-design', '@reduxjs', 'immer', 'react-redux'];
 

@@ -4,7 +4,7 @@ const { join } = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 
-const ALIASES = { '@expo/vector-icons': join(__dirname, 'scripts/vectorIcons.js') };
+const ALIASES = { '@expo/vector-icons': join(__dirname, 'scripts/lib/vectorIcons.js') };
 
 config.resolver.assetExts.push('wasm');
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -1,0 +1,4 @@
+// A phone keeps an app's data until the app is removed.
+const keepStorage = () => {};
+
+export { keepStorage };

@@ -1,0 +1,3 @@
+const failure = (reason, cause) => Object.assign(new Error(reason, { cause }), { reason });
+
+export { failure };

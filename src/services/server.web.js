@@ -1,0 +1,3 @@
+const defaultServer = location.origin;
+
+export { defaultServer };

@@ -1,0 +1,6 @@
+import { ports } from '../services/ports';
+import { createVault } from '../vault';
+
+const vault = createVault(ports);
+
+export { vault };

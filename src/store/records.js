@@ -1,0 +1,39 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
+const NONE = [];
+const TRASH = 'trash';
+
+const isSameList = (a, b) => a?.length === b.length && a.every((record, index) => record === b[index]);
+
+let lastGroups = new Map();
+
+// One pass files each record under its kind and its parent, or in the trash. A list that did not change keeps its
+// identity, so that ticking a box does not redraw 5,000 items.
+const groupRecords = lruMemoize((records) => {
+  const groups = new Map();
+  const file = (key, record) => (groups.get(key) ?? groups.set(key, []).get(key)).push(record);
+
+  for (const record of Object.values(records)) {
+    const live = record.state === 'live';
+
+    file(live ? record.kind : TRASH, record);
+    if (live && record.parent) file(record.parent, record);
+  }
+  groups.forEach((list, key) => isSameList(lastGroups.get(key), list) && groups.set(key, lastGroups.get(key)));
+
+  return (lastGroups = groups);
+});
+
+const selectRecords = (state) => state.view.records;
+
+const selectRecord = (state, id) => selectRecords(state)[id];
+
+const selectGroup = (state, key) => groupRecords(selectRecords(state)).get(key) ?? NONE;
+
+const selectLive = (state, kind) => selectGroup(state, kind);
+
+const selectChildren = (state, parent) => selectGroup(state, parent);
+
+const selectTrashed = (state) => selectGroup(state, TRASH);
+
+export { selectChildren, selectLive, selectRecord, selectRecords, selectTrashed };

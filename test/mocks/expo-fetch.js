@@ -1,0 +1,3 @@
+import { phoneFetch } from '../phoneFetch';
+
+globalThis.fetch = phoneFetch;

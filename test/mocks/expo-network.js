@@ -1,0 +1,5 @@
+jest.mock('expo-network/build/ExpoNetwork', () => {
+  const { listen, networkState } = require('../phone');
+
+  return { addListener: listen, getNetworkStateAsync: async () => networkState() };
+});
