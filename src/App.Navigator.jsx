@@ -1,0 +1,67 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import PropTypes from 'prop-types';
+import React from 'react';
+
+import { style } from './App.style';
+import { Tabs } from './App.Tabs';
+import { Dialog } from './components/Dialog';
+import { Reminders } from './components/Reminders';
+import { Inert, Scene } from './components/Scene';
+import { ROUTES } from './screens/routes';
+import { navigationTheme, useTheme } from './theme';
+
+const Stack = createNativeStackNavigator();
+
+const SHEETS = ['dialog', ...ROUTES.filter(({ kind }) => kind === 'sheet').map(({ name }) => name)];
+
+// Contained modals stay inside the app's own view on iOS, so the toast and the lock are drawn above them.
+const screenOptions = ({ navigation, route }) => {
+  if (SHEETS.includes(route.name))
+    return {
+      animation: 'fade',
+      contentStyle: style.sheet,
+      headerShown: false,
+      presentation: 'containedTransparentModal',
+    };
+
+  const routes = navigation.getState()?.routes ?? [];
+  const below = routes.slice(
+    0,
+    routes.findIndex(({ key }) => key === route.key),
+  );
+
+  // iOS would push a card behind the sheet that opened it.
+  return {
+    headerShown: false,
+    presentation: below.some(({ name }) => SHEETS.includes(name)) ? 'containedModal' : 'card',
+  };
+};
+
+const screenLayout = ({ children }) => <Inert>{children}</Inert>;
+
+const Navigator = ({ stage }) => {
+  const { dark } = useTheme();
+
+  const routes = ROUTES.filter(({ kind, stages = ['ready'] }) => kind !== 'tab' && stages.includes(stage));
+  const first = routes.find(({ starts }) => starts === stage)?.name ?? 'tabs';
+
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }} theme={navigationTheme(dark)}>
+      <Stack.Navigator initialRouteName={first} screenLayout={screenLayout} screenOptions={screenOptions}>
+        {stage === 'ready' && <Stack.Screen component={Tabs} name="tabs" />}
+        {routes.map(({ load, name }) => (
+          <Stack.Screen key={name} name={name}>
+            {(props) => <Scene {...props} load={load} />}
+          </Stack.Screen>
+        ))}
+        <Stack.Screen component={Dialog} name="dialog" />
+      </Stack.Navigator>
+      {stage === 'ready' && <Reminders />}
+    </NavigationContainer>
+  );
+};
+
+Navigator.propTypes = { stage: PropTypes.string.isRequired };
+
+export { Navigator };

@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import React from 'react';
+import { Platform } from 'react-native';
+import StyleSheet from 'react-native-extended-stylesheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { style } from './App.style';
+import { Icon, View } from './components';
+import { Inert, Scene } from './components/Scene';
+import { ROUTES } from './screens/routes';
+import { useTheme } from './theme';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = ROUTES.filter(({ kind }) => kind === 'tab');
+
+const screenLayout = ({ children }) => <Inert>{children}</Inert>;
+
+const optionsOf = ({ glyph, label }) => ({
+  tabBarAccessibilityLabel: label,
+  tabBarIcon: ({ focused }) => (
+    <View style={[style.tabIcon, focused && style.tabIconOn]}>
+      <Icon glyph={glyph} muted onAccent={focused} />
+    </View>
+  ),
+  title: label,
+});
+
+const Tabs = () => {
+  useTheme();
+  const { bottom } = useSafeAreaInsets();
+
+  const screenOptions = {
+    headerShown: false,
+    tabBarAllowFontScaling: false,
+    tabBarHideOnKeyboard: Platform.OS === 'android',
+    tabBarIconStyle: style.tabIconSlot,
+    tabBarInactiveTintColor: StyleSheet.value('$colorContentLight'),
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: style.tabLabel,
+    tabBarStyle: [style.tabBar, { height: StyleSheet.value('$headerHeight + $spaceXS') + bottom }],
+  };
+
+  return (
+    <Tab.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
+      {TABS.map((tab) => (
+        <Tab.Screen key={tab.name} name={tab.name} options={optionsOf(tab)}>
+          {(props) => <Scene {...props} load={tab.load} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+};
+
+export { Tabs };

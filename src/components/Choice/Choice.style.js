@@ -1,0 +1,17 @@
+import StyleSheet from 'react-native-extended-stylesheet';
+
+const style = StyleSheet.create({
+  checked: { backgroundColor: '$colorContent' },
+  labelled: { paddingTop: '$spaceS' },
+  option: {
+    backgroundColor: '$colorBorder',
+    borderRadius: '$pillRadius',
+    flexGrow: 1,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: '$spaceM',
+  },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: '$spaceS', paddingBottom: '$spaceS + $spaceXXS' },
+});
+
+export { style };

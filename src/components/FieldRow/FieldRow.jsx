@@ -1,0 +1,54 @@
+import PropTypes from 'prop-types';
+import React, { useContext } from 'react';
+
+import { style } from './FieldRow.style';
+import { FormCard, InsideFormCard } from '../FormCard';
+import { Text } from '../Text';
+import { View } from '../View';
+
+const FieldRow = ({ bare, children, error, focused, hint, label, noteId, right }) => {
+  const inside = useContext(InsideFormCard);
+
+  const row = (
+    <View style={style.row}>
+      {label ? (
+        <Text bold caption error={Boolean(error)} muted={!focused}>
+          {label}
+        </Text>
+      ) : null}
+      <View row>
+        <View flex>{children}</View>
+        {right}
+      </View>
+      {error || hint ? (
+        <Text
+          aria-live="polite"
+          caption
+          error={Boolean(error)}
+          id={noteId}
+          key={error ? 'error' : 'hint'}
+          muted
+          role={error ? 'alert' : undefined}
+          style={style.note}
+        >
+          {error || hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+
+  return inside || bare ? row : <FormCard>{row}</FormCard>;
+};
+
+FieldRow.propTypes = {
+  bare: PropTypes.bool,
+  children: PropTypes.node,
+  error: PropTypes.node,
+  focused: PropTypes.bool,
+  hint: PropTypes.node,
+  label: PropTypes.string,
+  noteId: PropTypes.string,
+  right: PropTypes.node,
+};
+
+export { FieldRow };

@@ -1,0 +1,19 @@
+import StyleSheet from 'react-native-extended-stylesheet';
+
+const style = StyleSheet.create({
+  input: {
+    color: '$colorContent',
+    fontFamily: 'font-default',
+    fontSize: '$fontSizeBody',
+    minHeight: '$target',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: '$spaceS',
+    width: '100%',
+  },
+  mono: { fontFamily: '$fontMono' },
+  multiline: { minHeight: '$fontSizeBody * 5.5', textAlignVertical: 'top' },
+});
+
+export { style };

@@ -1,0 +1,2 @@
+export * from './Inert';
+export * from './Scene';

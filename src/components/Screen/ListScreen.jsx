@@ -1,0 +1,66 @@
+import PropTypes from 'prop-types';
+import React from 'react';
+import { FlatList, SectionList } from 'react-native';
+
+import { Section } from '../Section';
+import { View } from '../View';
+import { Frame } from './components/Frame';
+import { style } from './Screen.style';
+
+const keyOf = ({ id }) => id;
+
+const renderSectionHeader = ({ section }) => (section.title ? <Section title={section.title} /> : null);
+
+const ListScreen = ({
+  actions,
+  after,
+  back,
+  children,
+  empty,
+  footer,
+  headerTitle,
+  subtitle,
+  title,
+  onBack,
+  ...others
+}) => {
+  const List = others.sections ? SectionList : FlatList;
+
+  return (
+    <Frame {...{ actions, back, footer, headerTitle, subtitle, title, onBack }}>
+      {(heading, scrolling) => (
+        <List
+          initialNumToRender={14}
+          keyExtractor={keyOf}
+          ListEmptyComponent={empty ? <View>{empty}</View> : null}
+          ListFooterComponent={after ? <View style={[style.spaced, style.after]}>{after}</View> : null}
+          ListHeaderComponent={
+            <View style={[style.spaced, style.before]}>
+              {heading}
+              {children}
+            </View>
+          }
+          windowSize={9}
+          {...(others.sections && { renderSectionHeader, stickySectionHeadersEnabled: false })}
+          {...scrolling}
+          {...others}
+        />
+      )}
+    </Frame>
+  );
+};
+
+ListScreen.propTypes = {
+  actions: PropTypes.array,
+  after: PropTypes.node,
+  back: PropTypes.bool,
+  children: PropTypes.node,
+  empty: PropTypes.node,
+  footer: PropTypes.node,
+  headerTitle: PropTypes.node,
+  subtitle: PropTypes.node,
+  title: PropTypes.string,
+  onBack: PropTypes.func,
+};
+
+export { ListScreen };

@@ -1,0 +1,67 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import React, { useContext } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import StyleSheet from 'react-native-extended-stylesheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Header } from './Header';
+import { useTheme } from '../../../theme';
+import { Text } from '../../Text';
+import { View } from '../../View';
+import { style } from '../Screen.style';
+
+// What Screen and ListScreen share. `children` is called with the heading and the props of the part that scrolls.
+const Frame = ({ actions, back, children, footer, headerTitle, subtitle, title, onBack }) => {
+  useTheme();
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const insets = useSafeAreaInsets();
+
+  const state = route && navigation.getState();
+  const isTab = state?.type === 'tab';
+  const hasBack = back ?? Boolean(onBack || (state && !isTab && state.routes[0].key !== route.key));
+  const bottom = { paddingBottom: (isTab ? 0 : insets.bottom) + StyleSheet.value('$spaceM') };
+  const top = { paddingTop: insets.top + StyleSheet.value('$headerHeight + $spaceXS') };
+
+  const heading =
+    (title && !isTab) || subtitle ? (
+      <View style={style.heading}>
+        {title && !isTab ? (
+          <Text heading title>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? <Text muted>{subtitle}</Text> : null}
+      </View>
+    ) : null;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={style.screen}>
+      <Header
+        actions={actions}
+        headerTitle={headerTitle}
+        title={isTab ? title : undefined}
+        onBack={hasBack ? onBack ?? (() => navigation.goBack()) : undefined}
+      />
+      {children(heading, {
+        contentContainerStyle: [style.column, style.content, top, !footer && bottom],
+        keyboardShouldPersistTaps: 'handled',
+      })}
+      {footer ? <View style={[style.column, style.footer, bottom]}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+};
+
+Frame.propTypes = {
+  actions: PropTypes.array,
+  back: PropTypes.bool,
+  children: PropTypes.func.isRequired,
+  footer: PropTypes.node,
+  headerTitle: PropTypes.node,
+  subtitle: PropTypes.node,
+  title: PropTypes.string,
+  onBack: PropTypes.func,
+};
+
+export { Frame };

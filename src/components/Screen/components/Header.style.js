@@ -1,0 +1,17 @@
+import StyleSheet from 'react-native-extended-stylesheet';
+
+const style = StyleSheet.create({
+  bar: {
+    alignSelf: 'center',
+    gap: '$spaceXS',
+    height: '$headerHeight',
+    maxWidth: '$columnWidth',
+    paddingHorizontal: '$spaceM',
+    width: '100%',
+  },
+  header: { left: 0, position: 'absolute', right: 0, top: 0, zIndex: 1 },
+  small: { marginLeft: '$spaceS' },
+  veil: { backgroundColor: '$colorVeil' },
+});
+
+export { style };

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import React, { useEffect, useState } from 'react';
+import { Animated, KeyboardAvoidingView, Platform, Pressable, ScrollView } from 'react-native';
+import StyleSheet from 'react-native-extended-stylesheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { style } from './Sheet.style';
+import { GLYPH } from '../../modules/icons';
+import { TEXT } from '../../modules/strings';
+import { useTheme } from '../../theme';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { View } from '../View';
+
+const RISE = { duration: 180, toValue: 0, useNativeDriver: Platform.OS !== 'web' };
+
+const Sheet = ({ children, footer, title, onClose }) => {
+  useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const [offset] = useState(() => new Animated.Value(StyleSheet.value('$spaceXXL')));
+
+  useEffect(() => {
+    const animation = Animated.timing(offset, RISE);
+    animation.start();
+
+    return () => animation.stop();
+  }, [offset]);
+
+  const handleClose = () => (onClose ? onClose() : navigation.goBack());
+  const above = { minHeight: insets.top + StyleSheet.value('$spaceL') };
+  const placed = { paddingBottom: insets.bottom + StyleSheet.value('$spaceM'), transform: [{ translateY: offset }] };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={style.veil}>
+      <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={handleClose} style={[style.outside, above]} />
+      <Animated.View
+        aria-label={title}
+        aria-modal
+        role="dialog"
+        onAccessibilityEscape={handleClose}
+        style={[style.sheet, placed]}
+      >
+        <IconButton glyph={GLYPH.expand} label={TEXT.common.close} onPress={handleClose} style={style.close} />
+        <ScrollView
+          contentContainerStyle={style.content}
+          keyboardShouldPersistTaps="handled"
+          style={style.scroll}
+          tabIndex={Platform.select({ web: 0 })}
+        >
+          {title ? (
+            <Text center heading title>
+              {title}
+            </Text>
+          ) : null}
+          {children}
+        </ScrollView>
+        {footer ? <View style={style.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+};
+
+Sheet.propTypes = {
+  children: PropTypes.node,
+  footer: PropTypes.node,
+  title: PropTypes.string,
+  onClose: PropTypes.func,
+};
+
+export { Sheet };

@@ -1,0 +1,74 @@
+import PropTypes from 'prop-types';
+import React, { createContext, useCallback, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import StyleSheet from 'react-native-extended-stylesheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { style } from './Toast.style';
+import { GLYPH } from '../../modules/icons';
+import { TEXT } from '../../modules/strings';
+import { useTheme } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touch } from '../Touch';
+import { View } from '../View';
+
+const SHORT_MS = 4000;
+const LONG_MS = 8000;
+
+const ToastContext = createContext();
+
+const ToastProvider = ({ children }) => {
+  useTheme();
+  const { top } = useSafeAreaInsets();
+  const [toast, setToast] = useState();
+
+  const show = useCallback((text, { action, error, undo } = {}) => {
+    setToast({ action: undo ? { text: TEXT.common.undo, onPress: undo } : action, error, text });
+    AccessibilityInfo.announceForAccessibility(text);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(), toast.action || toast.error ? LONG_MS : SHORT_MS);
+
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const handleAction = () => {
+    setToast();
+    toast.action.onPress();
+  };
+
+  // It sits under the header, where no keyboard hides it, and only its button takes touches.
+  const place = { top: top + StyleSheet.value('$headerHeight') };
+
+  return (
+    <ToastContext value={show}>
+      {children}
+      <View role="status" style={[style.place, place]}>
+        {toast && (
+          <View row style={style.toast}>
+            <View flex row style={style.words}>
+              <Icon glyph={toast.error ? GLYPH.alert : GLYPH.done} inverse />
+              <Text bold caption inverse>
+                {toast.text}
+              </Text>
+            </View>
+            {toast.action && (
+              <Touch onPress={handleAction} style={style.action}>
+                <Text bold caption inverse style={style.link}>
+                  {toast.action.text}
+                </Text>
+              </Touch>
+            )}
+          </View>
+        )}
+      </View>
+    </ToastContext>
+  );
+};
+
+ToastProvider.propTypes = { children: PropTypes.node };
+
+export { ToastContext, ToastProvider };

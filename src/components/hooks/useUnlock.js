@@ -1,0 +1,3 @@
+const useUnlock = () => async () => true;
+
+export { useUnlock };

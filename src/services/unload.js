@@ -1,0 +1,4 @@
+// A phone gives no notice before it ends an app.
+const warnBeforeUnload = () => undefined;
+
+export { warnBeforeUnload };

@@ -1,0 +1,8 @@
+const warnBeforeUnload = () => {
+  const warn = (event) => event.preventDefault();
+  window.addEventListener('beforeunload', warn);
+
+  return () => window.removeEventListener('beforeunload', warn);
+};
+
+export { warnBeforeUnload };

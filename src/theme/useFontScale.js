@@ -1,0 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
+const useFontScale = () => useWindowDimensions().fontScale;
+
+export { useFontScale };
