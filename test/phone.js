@@ -3,6 +3,8 @@ import { EventEmitter } from 'node:events';
 // What the mocked native modules hold. It is global so that it outlives a restart of the app's modules.
 globalThis.testPhone ??= {
   appState: 'active',
+  // 'none', 'accepts' or 'refuses'.
+  biometrics: 'none',
   databases: new Map(),
   diskFull: false,
   events: new EventEmitter().setMaxListeners(0),
