@@ -1,0 +1,70 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+
+import { EXPO_ENV, inRoot } from '../../scripts/lib/shell.js';
+
+const introspect = [inRoot('node_modules/expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+const config = JSON.parse(execFileSync(process.execPath, introspect, { env: { ...process.env, ...EXPO_ENV } }));
+
+const { android, ios } = config._internal.modResults;
+const { manifest } = android.manifest;
+const [application] = manifest.application;
+
+// Gradle merges in each library's own manifest, which introspection does not show.
+const libraryPermissions = Object.keys(JSON.parse(readFileSync(inRoot('package.json'))).devDependencies)
+  .map((name) => inRoot('node_modules', name, 'android/src/main/AndroidManifest.xml'))
+  .filter(existsSync)
+  .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*name="([^"]+)"/g)])
+  .map(([, name]) => name);
+
+test('Android asks only for the permissions that the app uses', () => {
+  const declared = manifest['uses-permission'].map(({ $ }) => $);
+  const blocked = declared.filter((entry) => entry['tools:node'] === 'remove').map((entry) => entry['android:name']);
+  const asked = new Set([...declared.map((entry) => entry['android:name']), ...libraryPermissions]);
+  blocked.forEach((name) => asked.delete(name));
+
+  expect([...asked].map((name) => name.split('.').pop()).sort()).toEqual([
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'BILLING',
+    'CAMERA',
+    'DETECT_SCREEN_CAPTURE',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+    'VIBRATE',
+    'WAKE_LOCK',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+  expect(declared.filter((entry) => entry['android:name'].endsWith('WRITE_EXTERNAL_STORAGE'))).toEqual([
+    expect.objectContaining({ 'android:maxSdkVersion': '28' }),
+  ]);
+});
+
+test('Android makes no backups, and starts no push, analytics or updates', () => {
+  const values = Object.fromEntries(application['meta-data'].map(({ $ }) => [$['android:name'], $['android:value']]));
+
+  expect(application.$['android:allowBackup']).toBe('false');
+  expect(values).toMatchObject({
+    'expo.modules.updates.ENABLED': 'false',
+    firebase_analytics_collection_enabled: 'false',
+    firebase_messaging_auto_init_enabled: 'false',
+  });
+  expect(config.android.googleServicesFile).toBeUndefined();
+});
+
+test('iOS has no entitlements, keeps HTTPS on, and says why it asks for each permission', () => {
+  const purposes = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+
+  expect(ios.entitlements).toEqual({});
+  expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+  expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  expect(Object.fromEntries(purposes)).toEqual({
+    NSCameraUsageDescription: expect.stringContaining('attach a photo'),
+    NSFaceIDUsageDescription: expect.stringContaining('unlock your vault'),
+    NSLocalNetworkUsageDescription: expect.stringContaining('own server'),
+    NSPhotoLibraryUsageDescription: expect.stringContaining('photos that you choose'),
+  });
+});
