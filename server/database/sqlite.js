@@ -1,0 +1,33 @@
+import Database from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+
+import { createGroupCommit } from './groupCommit.js';
+import { BoundedMap } from '../BoundedMap.js';
+
+// `source` is a path, or the bytes of a database to hold in memory.
+const openSqlite = (source) => {
+  const handle = new Database(source);
+  handle.pragma('journal_mode = WAL');
+  handle.pragma('synchronous = FULL');
+  // On macOS a plain fsync stops at the drive's cache.
+  handle.pragma('fullfsync = ON');
+  handle.pragma('secure_delete = ON');
+
+  const statements = new BoundedMap(200);
+  const prepare = (text) => statements.get(text) ?? statements.set(text, handle.prepare(text)).get(text);
+  const run = (text) => prepare(text).run();
+
+  const db = new Kysely({ dialect: new SqliteDialect({ database: { close: () => {}, prepare } }) });
+
+  return {
+    db,
+    handle,
+    transact: createGroupCommit(db, { rollBack: () => handle.inTransaction && run('rollback'), run }),
+    // Only one process serves the file, so there is nobody else to wake.
+    announce: async () => {},
+    listen: async () => {},
+    close: () => db.connection().execute(async () => handle.close()),
+  };
+};
+
+export { openSqlite };

@@ -1,0 +1,77 @@
+import { markOf, requireSeen } from './commits.js';
+import { isReencryption, judge } from './judge.js';
+import { loadSummaries, saveRows, toRow } from './rows.js';
+import { RowSet } from './RowSet.js';
+import { REFUSALS } from '../../protocol/api.js';
+import { planAt, PLANS } from '../../protocol/limits.js';
+import { freeBlobs } from '../blobs/litter.js';
+import { changeAsMember } from '../households/change.js';
+
+const unique = (values) => [...new Set(values)].filter(Boolean);
+
+// The written ids, their parents, and the children of whatever stops being live.
+const loadTouched = async (db, household, rows) => {
+  const ids = unique(rows.flatMap(({ id, parent }) => [id, parent]));
+  const leaving = unique(rows.map(({ id, parent, state }) => !parent && state !== 'live' && id));
+
+  return new RowSet([
+    ...(await loadSummaries(db, household, 'id', ids)),
+    ...(await loadSummaries(db, household, 'parent', leaving)),
+  ]);
+};
+
+const applyOperations = async ({ now, settings }, change, member, operations) => {
+  const { db, head, household, nextSeq } = change;
+  const rows = operations.flatMap(({ writes }) => writes.map(({ row }) => row));
+  const before = await loadTouched(db, household.id, rows);
+  const at = now();
+  const plan = PLANS[planAt(household.premiumUntil, at)];
+  const written = new Map();
+  let dropsBlob = false;
+
+  const results = operations.map((operation) => {
+    const { attachments, bytes, items } = household;
+    const { changes, totals, ...refusal } = judge(operation, {
+      before,
+      head,
+      member,
+      plan,
+      storageBytes: settings.storageBytes,
+      totals: { attachments, bytes, items },
+    });
+    if (!changes) return { ...refusal, status: REFUSALS[refusal.reason] };
+
+    for (const write of changes) {
+      const row = { ...write.row, at: isReencryption(write) ? write.old.at : at, seq: nextSeq() };
+
+      before.put(row);
+      written.set(row.id + row.category, row);
+      dropsBlob ||= Boolean(write.old?.blobHash) && write.old.blobHash !== row.blobHash;
+    }
+    Object.assign(household, totals);
+
+    return { seq: Math.max(...operation.writes.map(({ row }) => before.get(row.id, row.category).seq)) };
+  });
+
+  await saveRows(db, household.id, [...written.values()]);
+  if (dropsBlob) await freeBlobs(change);
+
+  return results;
+};
+
+const push = async (context, call) => {
+  const operations = call.input.operations.map(({ exempt, writes }) => ({
+    exempt,
+    writes: writes.map(({ base, envelope }) => ({ base, row: toRow(envelope) })),
+  }));
+
+  const { household, results } = await changeAsMember(context, call, async (change) => {
+    await requireSeen(change.db, change.household, call.input.seen);
+
+    return { household: change.household, results: await applyOperations(context, change, call.member, operations) };
+  });
+
+  return { mark: markOf(household), now: context.now(), results };
+};
+
+export { push };
