@@ -4,7 +4,10 @@ const { join } = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 
-const ALIASES = { '@expo/vector-icons': join(__dirname, 'scripts/lib/vectorIcons.js') };
+const ALIASES = {
+  '@expo/vector-icons': join(__dirname, 'scripts/metro/vectorIcons.js'),
+  './wa-sqlite/sqlite-api': join(__dirname, 'scripts/metro/sqliteApi.js'),
+};
 
 config.resolver.assetExts.push('wasm');
 config.resolver.resolveRequest = (context, name, platform) =>

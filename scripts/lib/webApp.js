@@ -5,7 +5,7 @@ import { relative } from 'node:path';
 import { filesUnder } from './filesUnder.js';
 import { expo, inRoot, stop } from './shell.js';
 
-const FOLDERS = ['assets', 'protocol', 'public', 'scripts/lib', 'src'];
+const FOLDERS = ['assets', 'protocol', 'public', 'scripts/lib', 'scripts/metro', 'src'];
 const FILES = ['App.js', 'app.json', 'babel.config.cjs', 'metro.config.cjs', 'package-lock.json'];
 
 const DIST = inRoot('dist');
