@@ -1,0 +1,4 @@
+// A browser has no app store.
+const storeBilling = null;
+
+export { storeBilling };
