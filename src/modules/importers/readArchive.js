@@ -1,0 +1,89 @@
+import { z } from 'zod';
+
+import { firstProblem } from './foundItem.js';
+import { refusal } from './refusal.js';
+import { toBytes } from '../../../protocol/bytes.js';
+import { LIMITS } from '../../../protocol/limits.js';
+import { PARENT_KIND } from '../../../protocol/records.js';
+import { ARCHIVE } from '../archive/format.js';
+import { itemData } from '../items/index.js';
+import { checklistSchema, entrySchema, paymentSchema, tripSchema } from '../planForms.js';
+import { TEXT } from '../strings/index.js';
+
+const { refused, skips } = TEXT.transfer;
+const text = z.string();
+
+const categoriesSchema = z.array(z.object({ id: text, kind: text, name: text.trim().min(1).max(LIMITS.nameChars) }));
+
+const recordSchema = z.object({
+  category: text,
+  data: z.looseObject({ origin: text.optional() }),
+  file: text.optional(),
+  id: text,
+  kind: z.enum(['attachment', 'checklist', 'entry', 'item', 'payment', 'trip']),
+  parent: text.optional(),
+  pinned: z.boolean().default(false),
+  ticked: z.array(text).default([]),
+});
+
+// The file may have been edited by hand, so each record meets the rules of the form that makes it.
+const DATA_SCHEMAS = {
+  attachment: z.looseObject({ mime: text.regex(/^(application\/pdf|image\/(gif|jpeg|png|webp))$/), name: text }),
+  checklist: z.looseObject({ entries: z.array(z.looseObject({ id: text })) }).pipe(checklistSchema),
+  // An entry stays in its trip even after the trip's dates have moved away from it.
+  entry: entrySchema({ endDate: '2999-12-01', startDate: '1900-02-01' }),
+  item: z
+    .looseObject({
+      about: text.optional(),
+      fields: z.array(z.looseObject({ key: text.optional(), label: text, secret: z.boolean(), value: text })),
+      notes: text.optional(),
+      title: text,
+    })
+    .transform(itemData),
+  payment: paymentSchema(),
+  trip: tripSchema,
+};
+
+// `files` reads the ZIP's entries. It is missing when the JSON was picked on its own.
+const readArchive = ({ categories, records, version }, files) => {
+  if (version > ARCHIVE.version) throw refusal(refused.newerExport);
+
+  const listed = categoriesSchema.safeParse(categories).data;
+  if (!listed || !Array.isArray(records)) throw refusal(refused.damagedExport);
+
+  const kinds = new Map();
+
+  const problemWith = ({ data, file, id, kind, parent }) => {
+    if (kinds.has(id)) return skips.unreadable;
+    if (kinds.get(parent) !== PARENT_KIND[kind]) return skips.noParent;
+    if (kind === 'item') return firstProblem(data);
+    if (toBytes(JSON.stringify(data)).length > LIMITS.dataBytes) return skips.unreadable;
+    if (kind !== 'attachment') return undefined;
+    if (!files?.has(file)) return skips.noFile;
+
+    return files.sizeOf(file) > LIMITS.fileBytes ? skips.bigFile : undefined;
+  };
+
+  const readRecord = (given, index) => {
+    const row = index + 1;
+    const record = recordSchema.safeParse(given).data;
+    const data = record && DATA_SCHEMAS[record.kind].safeParse(record.data).data;
+    if (!data) return { reason: skips.unreadable, row };
+
+    const reason = problemWith({ ...record, data });
+    if (reason) return { reason, row, title: data.title ?? data.name };
+
+    kinds.set(record.id, record.kind);
+
+    return {
+      ...record,
+      category: listed.find(({ id }) => id === record.category),
+      data: { ...data, origin: data.origin ?? record.id },
+      row,
+    };
+  };
+
+  return { files, found: records.map(readRecord), leftOut: [], source: TEXT.transfer.ownExport };
+};
+
+export { readArchive };

@@ -1,0 +1,100 @@
+import { deriveId } from '../../../protocol/bytes.js';
+import { tickChange } from '../checklists.js';
+
+const LAST_IMPORT = 'lastImport';
+const BATCH = 100;
+
+const batches = (list) =>
+  Array.from({ length: Math.ceil(list.length / BATCH) }, (_, index) => list.slice(index * BATCH, (index + 1) * BATCH));
+
+const markOf = (data) => deriveId('imported', data).slice(0, 12);
+
+const categoryIds = async (vault, fresh) => {
+  const present = vault.getState().household.categories;
+  const ids = new Map();
+
+  for (const category of new Set(fresh.flatMap((entry) => entry.category ?? []))) {
+    // A category of this household carries this member's level; one that is only in the file does not.
+    const isHere = category.level && present.some(({ id }) => id === category.id);
+    ids.set(category, isHere ? category.id : await vault.addCategory(category.name));
+  }
+
+  return ids;
+};
+
+// What is about to be written is noted first, so that an import that stops half way can be undone or run again.
+const runImport = async (vault, { files, fresh, ids: held, name, onProgress }) => {
+  const staged = new Map();
+  const saved = new Set();
+
+  try {
+    // Every file is read and checked before the first record is written.
+    for (const entry of fresh.filter(({ kind }) => kind === 'attachment')) {
+      const bytes = await files.read(entry.file);
+      staged.set(entry, { file: await vault.stageFile(bytes), size: bytes.length });
+      onProgress?.(staged.size / (2 * fresh.length));
+    }
+
+    const categories = await categoryIds(vault, fresh);
+    const newIds = new Map(fresh.map((entry) => [entry, vault.newId()]));
+    const ids = new Map([...held, ...fresh.map((entry) => [entry.id, newIds.get(entry)])]);
+
+    const createOf = (entry) => {
+      const { category, data, kind, parent, pinned } = entry;
+      const { file, size } = staged.get(entry) ?? {};
+
+      return {
+        type: 'create',
+        id: newIds.get(entry),
+        kind,
+        data: { ...data, ...(file && { size }), ...(data.trip && { trip: ids.get(data.trip) ?? null }) },
+        pinned,
+        ...(parent ? { file, parent: ids.get(parent) } : { category: categories.get(category) }),
+      };
+    };
+    const ticksOf = (entry) => (entry.ticked ?? []).map((ticked) => tickChange(newIds.get(entry), ticked, true));
+
+    const marks = Object.fromEntries(fresh.map(createOf).map(({ data, id }) => [id, markOf(data)]));
+    await vault.writeLocal(LAST_IMPORT, { marks, name });
+
+    for (const batch of batches(fresh)) {
+      await vault.apply(batch.map(createOf));
+      batch.forEach((entry) => saved.add(entry));
+      for (const ticks of batch.map(ticksOf).filter(({ length }) => length)) await vault.apply(ticks);
+      onProgress?.((fresh.length + saved.size) / (2 * fresh.length));
+    }
+  } finally {
+    for (const [entry, { file }] of staged) if (!saved.has(entry)) await vault.unstageFile(file);
+  }
+};
+
+// The records of the last import that are still in the vault, or undefined.
+const lastImport = async (vault) => {
+  const { marks = {}, name } = (await vault.readLocal(LAST_IMPORT)) ?? {};
+  const records = Object.values(vault.getRecords()).filter(({ id, state }) => marks[id] && state === 'live');
+
+  return records.length ? { marks, name, records } : undefined;
+};
+
+// What somebody has edited or added to since goes to the Trash, so an undo loses no work. The rest is erased.
+const undoImport = async (vault) => {
+  const { marks, records = [] } = (await lastImport(vault)) ?? {};
+  const touched = new Set(
+    Object.values(vault.getRecords())
+      .filter(
+        ({ data, id, kind, parent }) =>
+          kind !== 'tick' && (marks?.[id] || marks?.[parent]) && marks[id] !== markOf(data),
+      )
+      .flatMap(({ id, parent }) => [id, parent]),
+  );
+  const tops = records.filter(({ parent }) => !marks[parent]);
+
+  for (const batch of batches(tops)) {
+    await vault.apply(batch.map(({ id }) => ({ type: touched.has(id) ? 'trash' : 'purge', id })));
+  }
+  await vault.writeLocal(LAST_IMPORT, undefined);
+
+  return { trashed: tops.filter(({ id }) => touched.has(id)).length };
+};
+
+export { lastImport, runImport, undoImport };
