@@ -1,0 +1,83 @@
+import { ARCHIVE } from './format.js';
+import { zipWriter } from './zipWriter.js';
+import { toBytes } from '../../../protocol/bytes.js';
+import { titleOf } from '../items/index.js';
+import { pageOf } from '../pages/page.js';
+import { binderSheet, childrenBy } from '../pages/sheets.js';
+import { TEXT } from '../strings/index.js';
+
+const EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg' };
+
+// The number keeps equal names apart, and the rest is safe on every file system. The JSON has the name as typed.
+const pathOf = ({ mime, name }, number) => {
+  const stem = [...name.replace(/\.\w{2,4}$/, '').replace(/[\p{Cc}\p{Cs}<>:"/\\|?*]/gu, '_')].slice(0, 50).join('');
+
+  return `files/${String(number).padStart(3, '0')} ${stem}.${EXTENSIONS[mime] ?? mime.replace(/^.*\W/, '')}`;
+};
+
+// The mark of a conflict copy lives outside its data, and would be lost with it.
+const dataOf = (record) => {
+  const name = record.kind === 'payment' ? 'payee' : 'title';
+
+  return record.conflictOf && name in record.data ? { ...record.data, [name]: titleOf(record) } : record.data;
+};
+
+const indexOf = ({ day, household, paths, records }) => {
+  const ticksOf = childrenBy(records.filter(({ data, kind }) => kind === 'tick' && data.done));
+  const kept = records.filter(({ id, kind }) => !['attachment', 'name', 'tick'].includes(kind) || paths.has(id));
+
+  return {
+    format: ARCHIVE.format,
+    version: ARCHIVE.version,
+    exported: day,
+    household: household.name,
+    categories: household.categories.map((each) => ({
+      id: each.id,
+      kind: each.kind,
+      name: TEXT.common.categoryName(each),
+    })),
+    records: [...kept.filter(({ parent }) => !parent), ...kept.filter(({ parent }) => parent)].map((record) => ({
+      id: record.id,
+      kind: record.kind,
+      category: record.category,
+      parent: record.parent ?? undefined,
+      pinned: record.pinned || undefined,
+      data: dataOf(record),
+      ticked: record.kind === 'checklist' ? ticksOf(record.id).map(({ data }) => data.entry) : undefined,
+      file: paths.get(record.id),
+    })),
+  };
+};
+
+// Gives `missing`, the names of the files that this device could not get, and `locked`, the records that did not open.
+const writeArchive = async (vault, sink, { day, onProgress }) => {
+  const { household } = vault.getState();
+  const live = Object.values(vault.getRecords()).filter(({ state }) => state === 'live');
+  const records = live.filter(({ locked }) => !locked);
+  const attachments = records.filter(({ kind }) => kind === 'attachment');
+
+  if (attachments.reduce((sum, { data }) => sum + data.size, 0) > ARCHIVE.fileBytes) {
+    throw Object.assign(new Error('The files do not fit in one ZIP'), { reason: 'export-too-large' });
+  }
+
+  const zip = zipWriter(sink);
+  const paths = new Map();
+  const missing = [];
+
+  for (const [index, { data, id }] of attachments.entries()) {
+    const bytes = await vault.readFile(id).catch(() => null);
+
+    if (bytes) await zip.add(paths.set(id, pathOf(data, index + 1)).get(id), bytes);
+    else missing.push(data.name);
+    onProgress?.((index + 1) / attachments.length);
+  }
+
+  const content = { day, household, paths, records };
+  await zip.add(ARCHIVE.index, toBytes(JSON.stringify(indexOf(content), null, 2)), { deflate: true });
+  await zip.add(ARCHIVE.binder, toBytes(pageOf(binderSheet(content))), { deflate: true });
+  await zip.end();
+
+  return { locked: live.length - records.length, missing };
+};
+
+export { writeArchive };

@@ -1,0 +1,4 @@
+// A browser hands files over from memory, so none are left behind.
+const wipeOutgoing = () => {};
+
+export { wipeOutgoing };
