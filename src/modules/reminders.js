@@ -1,6 +1,7 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import { formatDay, shiftDay, toDay } from './days.js';
+import { expiries, titleOf } from './items/index.js';
 import { advance } from './payments.js';
 import { TEXT } from './strings/index.js';
 
@@ -10,7 +11,7 @@ const REMIND_AT = '09:00';
 const EXPIRY_NOTICE_DAYS = [30, 7, 0];
 
 // A series is its next reminder and, if it repeats, a way to the one after. The text shows on the lock screen, so it
-// holds a name and a date and nothing else.
+// holds a name and a date and nothing else. A medical item's name is left out too.
 const paymentSeries = (id, data) => ({
   day: shiftDay(data.nextDue, -data.remindDaysBefore),
   describe: () => ({
@@ -24,8 +25,8 @@ const paymentSeries = (id, data) => ({
 const expirySeries = (expiry, [notice, ...later]) => ({
   day: shiftDay(expiry.day, -notice),
   describe: () => ({
-    id: `${expiry.id}/${expiry.label}/${expiry.day}/${notice}`,
-    title: expiry.title,
+    id: `${expiry.record.id}/${expiry.key}/${notice}`,
+    title: expiry.record.data.type === 'medical' ? TEXT.plans.medicalReminder : titleOf(expiry.record),
     body: TEXT.plans.expiryReminder(expiry.label, formatDay(expiry.day)),
   }),
   next: () => (later.length ? expirySeries(expiry, later) : undefined),
@@ -39,13 +40,15 @@ const skipTo = (day, start) => {
 };
 
 // The soonest reminders after `now`, each at 09:00 in `zone`. A payment's later dates are included, paid or not.
-const planReminders = ({ expiries, now, payments, zone }) => {
+const planReminders = ({ items, now, payments, zone }) => {
   // Two days back is in the past in every zone.
   const past = shiftDay(toDay(now), -2);
   const waiting = new Set(
     [
       ...payments.map(({ data, id }) => paymentSeries(id, data)),
-      ...expiries.filter(({ day }) => day >= past).map((expiry) => expirySeries(expiry, EXPIRY_NOTICE_DAYS)),
+      ...expiries(items)
+        .filter(({ day }) => day >= past)
+        .map((expiry) => expirySeries(expiry, EXPIRY_NOTICE_DAYS)),
     ]
       .map((series) => skipTo(past, series))
       .filter(Boolean),

@@ -1,4 +1,4 @@
-import { byDate, dayOf, shiftDay } from './days.js';
+import { byDate, dayOf, formatDay, shiftDay } from './days.js';
 
 const ENTRY_TYPES = ['flight', 'lodging', 'car', 'activity', 'other'];
 
@@ -25,4 +25,6 @@ const groupByDay = (entries) => {
   return [...days].map(([day, data]) => ({ day, data }));
 };
 
-export { allowedDays, ENTRY_TYPES, fitsTrip, groupByDay, isOutside };
+const formatTripDays = ({ endDate, startDate }) => [...new Set([startDate, endDate])].map(formatDay).join(' – ');
+
+export { allowedDays, ENTRY_TYPES, fitsTrip, formatTripDays, groupByDay, isOutside };

@@ -1,4 +1,5 @@
 import { shiftDay } from '../days.js';
+import { itemData } from '../items/index.js';
 import { planReminders } from '../reminders.js';
 
 const payment = (id, data) => ({
@@ -6,8 +7,14 @@ const payment = (id, data) => ({
   data: { amount: '1432.10', frequency: 'monthly', note: 'PIN 7731', payee: 'Lender', remindDaysBefore: 0, ...data },
 });
 
+const item = (template, title, secret = false) => ({
+  id: title,
+  kind: 'item',
+  data: itemData({ fields: [{ kind: 'expiry', label: 'Expires', secret, value: '2027-05-31' }], template, title }),
+});
+
 const plan = ({ now, ...input }) =>
-  planReminders({ expiries: [], payments: [], zone: 'UTC', now: Date.parse(now), ...input });
+  planReminders({ items: [], payments: [], zone: 'UTC', now: Date.parse(now), ...input });
 
 const times = (reminders) => reminders.map(({ at }) => new Date(at).toISOString().slice(0, 16));
 
@@ -38,12 +45,21 @@ test('a payment that nobody marks paid still reminds of its coming dates, withou
 });
 
 test('an expiry reminds 30 days ahead, 7 days ahead and on the day', () => {
-  const expiries = [{ day: '2027-05-31', id: 'i', label: 'Expires', title: 'Passport' }];
+  const items = [item('identity', 'Passport')];
 
-  expect(times(plan({ expiries, now: '2027-01-01T00:00Z' }))).toEqual([
+  expect(times(plan({ items, now: '2027-01-01T00:00Z' }))).toEqual([
     '2027-05-01T09:00',
     '2027-05-24T09:00',
     '2027-05-31T09:00',
   ]);
-  expect(plan({ expiries, now: '2027-05-31T09:01Z' })).toEqual([]);
+  expect(plan({ items, now: '2027-05-31T09:01Z' })).toEqual([]);
+});
+
+test('the lock screen names neither a medicine nor a secret date', () => {
+  const items = [item('identity', 'Passport'), item('medication', 'Sertraline'), item('card', 'Visa', true)];
+
+  expect(plan({ items, now: '2027-05-31T00:00Z' }).map(({ title }) => title)).toEqual([
+    'Passport',
+    'A medical date is coming up',
+  ]);
 });

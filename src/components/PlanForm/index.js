@@ -1,0 +1,2 @@
+export * from './PlanForm';
+export * from './usePlanForm';

@@ -1,0 +1,70 @@
+import PropTypes from 'prop-types';
+import React from 'react';
+import { useSelector } from 'react-redux';
+
+import { Button, Card, FieldRow, FormCard, Screen, Text } from '../../../components';
+import { ConflictNotice } from '../../../components/ConflictNotice';
+import { useUndoable } from '../../../components/hooks/useUndoable';
+import { formatAmount } from '../../../modules/amounts';
+import { formatDay } from '../../../modules/days';
+import { GLYPH } from '../../../modules/icons';
+import { markPaid, undoPaid } from '../../../modules/payments';
+import { TEXT } from '../../../modules/strings';
+import { selectCategory } from '../../../store';
+
+const PaymentView = ({ header, mayEdit, record }) => {
+  const category = useSelector((state) => selectCategory(state, record.category));
+  const undoable = useUndoable();
+  const { data } = record;
+
+  const handlePaid = () => {
+    const paid = markPaid(record);
+
+    return undoable({
+      changes: [paid],
+      message: TEXT.plans.paid(formatDay(paid.set.nextDue)),
+      reverse: [undoPaid(paid, record)],
+    });
+  };
+
+  const facts = [
+    [TEXT.plans.nextDue, formatDay(data.nextDue)],
+    [TEXT.plans.lastPaid, data.lastPaidAt && formatDay(data.lastPaidAt)],
+    [TEXT.plans.reminder, TEXT.plans.reminderIs(data.remindDaysBefore)],
+    [TEXT.plans.category, category && TEXT.common.categoryName(category)],
+    [TEXT.plans.note, data.note],
+  ].filter(([, value]) => value);
+
+  const footer = (
+    <Button accent glyph={GLYPH.check} onPress={handlePaid}>
+      {TEXT.plans.markPaid}
+    </Button>
+  );
+
+  return (
+    <Screen {...header} footer={mayEdit ? footer : undefined}>
+      <ConflictNotice record={record} />
+      <Card>
+        <Text bold selectable title>
+          {formatAmount(data)}
+        </Text>
+        <Text caption muted>{`${TEXT.plans.frequencies[data.frequency]} · ${TEXT.plans.kinds[data.kind]}`}</Text>
+      </Card>
+      <FormCard>
+        {facts.map(([label, value]) => (
+          <FieldRow key={label} label={label}>
+            <Text selectable>{value}</Text>
+          </FieldRow>
+        ))}
+      </FormCard>
+    </Screen>
+  );
+};
+
+PaymentView.propTypes = {
+  header: PropTypes.object.isRequired,
+  mayEdit: PropTypes.bool,
+  record: PropTypes.object.isRequired,
+};
+
+export { PaymentView };
