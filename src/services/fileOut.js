@@ -9,30 +9,29 @@ const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 // Half a file must never be mistaken for a backup.
 const fill = async (file, write) => {
   try {
-    await write(async (bytes) => file.write(bytes, { append: true }));
+    return await write(async (bytes) => file.write(bytes, { append: true }));
   } catch (error) {
     if (file.exists) file.delete();
     throw error;
   }
 };
 
-// `write(sink)` passes the file to `sink` piece by piece. Resolves to false if the user chose no folder.
+// `write(sink)` passes the file to `sink` piece by piece. Resolves to its result, or to nothing if no folder was chosen.
 const saveFile = async ({ mime, name }, write) => {
   const folder = await Directory.pickDirectoryAsync().catch((error) => {
     if (!CANCELLED.includes(error.code)) throw error;
   });
-  if (folder) await fill(folder.createFile(name, mime), write);
 
-  return Boolean(folder);
+  return folder && fill(folder.createFile(name, mime), write);
 };
 
 const shareFile = async ({ mime, name }, write) => {
   const file = outgoingFile(name);
   file.create();
-  await fill(file, write);
+  const result = await fill(file, write);
   await shareAsync(file.uri, { mimeType: mime });
 
-  return true;
+  return result;
 };
 
 export { saveFile, shareFile };

@@ -12,13 +12,19 @@ const defaultCategory = (categories) => {
 };
 
 // A readable export keeps its categories where this member can write to them, or is an admin and can add them.
-const placeFor = (wanted, { categories, role }, chosen) => {
-  if (!wanted) return chosen;
-
+const keptCategory = (wanted, { categories, role }) => {
   const own = categories.find(({ kind, name }) => kind === wanted.kind && (kind !== 'custom' || name === wanted.name));
-  if (own) return isEditable(own) ? own : chosen;
+  if (own) return isEditable(own) ? own : undefined;
 
-  return wanted.kind === 'custom' && role === 'admin' ? wanted : chosen;
+  return wanted.kind === 'custom' && role === 'admin' ? wanted : undefined;
+};
+
+const placeOf = ({ category, parent }, household, chosen) => {
+  if (parent) return { category: undefined };
+
+  const kept = category && keptCategory(category, household);
+
+  return kept ? { category: kept, placed: 'kept' } : { category: chosen, placed: 'chosen' };
 };
 
 // Each imported record remembers its `origin`, so it is known again even after it has been edited or moved.
@@ -38,7 +44,7 @@ const planImport = ({ entries, skipped }, { chosen, household, plan, records }) 
     if (existing) {
       ids.set(entry.id, existing);
       known.push({ reason: TEXT.transfer.skips.present, row: entry.row, title: titleOf(entry) });
-    } else fresh.push({ ...entry, category: entry.parent ? undefined : placeFor(entry.category, household, chosen) });
+    } else fresh.push({ ...entry, ...placeOf(entry, household, chosen) });
   }
 
   const overLimit = Object.entries(COUNTED)

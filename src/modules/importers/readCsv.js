@@ -75,7 +75,11 @@ const readCsv = (text, choices) => {
     found: [...above.map(({ number }) => ({ reason: skips.aboveHeader, row: number })), ...body.map(readRow)],
     leftOut: names.filter((_, index) => source.leftOut.includes(keys[index])),
     source: source.name,
-    table: { columns: columns.map(({ index, label, secret }) => ({ index, label, secret })), hasHeader, title },
+    table: {
+      columns: columns.map(({ index, kind, label, secret }) => ({ index, kind, label, secret })),
+      hasHeader,
+      title,
+    },
   };
 };
 

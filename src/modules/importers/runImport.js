@@ -10,13 +10,11 @@ const batches = (list) =>
 const markOf = (data) => deriveId('imported', data).slice(0, 12);
 
 const categoryIds = async (vault, fresh) => {
-  const present = vault.getState().household.categories;
   const ids = new Map();
 
   for (const category of new Set(fresh.flatMap((entry) => entry.category ?? []))) {
     // A category of this household carries this member's level; one that is only in the file does not.
-    const isHere = category.level && present.some(({ id }) => id === category.id);
-    ids.set(category, isHere ? category.id : await vault.addCategory(category.name));
+    ids.set(category, category.level ? category.id : await vault.addCategory(category.name));
   }
 
   return ids;

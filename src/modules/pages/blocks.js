@@ -15,6 +15,7 @@ const secretMark = ({ key, label }) => `${key}:${label}`;
 const fieldRow = (field) => ({
   exact: field.secret || Boolean(kindOf(field).generates),
   label: field.label,
+  secret: field.secret,
   value: displayValue(field),
   ...(kindOf(field).lines && { lines: linesOf(field), numbered: field.kind === 'steps' }),
 });
@@ -23,9 +24,11 @@ const isPicture = ({ data, kind }) => kind === 'attachment' && data?.mime.starts
 
 // What an item prints only when it is ticked. The QR code holds the password, and a photo may show anything.
 const extrasOf = ({ data }, children) => [
-  ...data.fields.filter(({ secret }) => secret).map((field) => ({ label: field.label, mark: secretMark(field) })),
+  ...data.fields
+    .filter(({ secret }) => secret)
+    .map((field) => ({ label: transfer.handOver.secret(field.label), mark: secretMark(field) })),
   ...(wifiCode(data) ? [{ label: transfer.handOver.wifiCode, mark: WIFI_CODE }] : []),
-  ...children.filter(isPicture).map(({ data, id }) => ({ label: transfer.handOver.photo(data.name), mark: id })),
+  ...children.filter(isPicture).map(({ data, id }) => ({ label: transfer.handOver.pickPhoto(data.name), mark: id })),
 ];
 
 const itemBlock = ({ data }, children, shows) => ({

@@ -61,29 +61,28 @@ const transfer = {
 
   handOver: {
     caption: 'Print a sheet for a babysitter or a guest',
+    checklist: (entries) => `Checklist, ${count(entries, 'entry', 'entries')}`,
     defaultTitle: 'While we are away',
     edit: 'Change what is on it',
     empty: 'Nothing to put on a sheet yet',
     emptyText: 'Add the items and checklists first, then come back to pick them.',
-    emergencyText: 'Shutoffs, emergency contacts and medical cards.',
-    extra: (label, title) => `Also print ${label}: ${title}`,
     intro: 'Message (optional)',
     noMatch: 'Nothing matches',
     noMatchText: 'Try another word from the title.',
     photo: (name) => `Photo: ${name}`,
+    pickPhoto: (name) => `Print the photo “${name}”`,
     pickText: 'Tick what they need. Secrets stay off the sheet unless you tick each one.',
     preview: (amount) => (amount ? `Preview ${amount} selected` : 'Tick something to preview'),
     previewTitle: 'Preview',
     print: 'Print',
     search: 'Find an item or checklist',
+    secret: (label) => `Print the secret “${label}”`,
     secretsOn: (amount) =>
-      amount
-        ? `${count(amount, 'secret or photo', 'secrets or photos')} will be printed.`
-        : 'No secret fields will be printed.',
+      amount ? `${count(amount, 'secret')} will be printed.` : 'No secret fields will be printed.',
     share: 'Share PDF',
     sheetTitle: 'Title of the sheet',
     title: 'Hand over',
-    wifiCode: 'QR code that joins this Wi-Fi',
+    wifiCode: 'Print a QR code that joins this Wi-Fi',
   },
 
   import: {
@@ -115,13 +114,13 @@ const transfer = {
     overLimitText: ({ adding, room, total }) =>
       `The file adds ${adding} ${total}, and there is room for ${room}. Nothing has been saved.`,
     plans: 'See plans',
+    previewTitle: 'Check, then import',
     readAs: (name, source) => `${name}, read as ${/^a /.test(source) ? source : `an export from ${source}`}`,
     readers: (category, names, teens) =>
       `${category} is seen by ${names.join(', ')}. ${teens ? 'Teens can see it too.' : 'Teens cannot see it.'}`,
     refused: 'This file cannot be imported',
     row: (row, title) => (title ? `Row ${row}: ${title}` : `Row ${row}`),
     secretColumns: 'Secret columns',
-    secretLabel: (label) => `${label}: hidden`,
     showAll: (amount) => `Show all ${amount}`,
     siteName: 'The site’s name',
     skipped: (amount) => `Skipped (${amount})`,
@@ -129,6 +128,7 @@ const transfer = {
     titleColumn: 'Title column',
     undo: 'Undo this import',
     undoText: 'What it added is erased for everyone. Anything that has been edited since goes to the Trash instead.',
+    whoSees: 'Who will see it',
     undoTitle: 'Undo this import?',
     undone: (trashed) => (trashed ? `Import undone. ${trashed} edited since went to the Trash.` : 'Import undone'),
   },

@@ -1,0 +1,3 @@
+export * from './JobProgress';
+export * from './useJob';
+export * from './useSource';

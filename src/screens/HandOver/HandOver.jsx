@@ -1,0 +1,12 @@
+import PropTypes from 'prop-types';
+import React from 'react';
+
+import { RecoverySheet } from './components/RecoverySheet';
+import { SheetMaker } from './components/SheetMaker';
+
+const HandOver = ({ route: { params: { preset } = {} } }) =>
+  preset === 'phrase' ? <RecoverySheet /> : <SheetMaker emergency={preset === 'emergency'} key={preset} />;
+
+HandOver.propTypes = { route: PropTypes.object.isRequired };
+
+export { HandOver };
