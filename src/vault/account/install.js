@@ -1,0 +1,71 @@
+import { hasContent } from '../../../protocol/records.js';
+import { isAdmin } from '../../../protocol/roster.js';
+import { emptyStatus, headOf, interrupt, NO_SYNC } from '../context.js';
+import { restoreSteps, withRestores } from '../outbox/rescue.js';
+import { carriesContent } from '../outbox/steps.js';
+import { withHistory } from '../records/history.js';
+import { storedChain } from '../roster/chain.js';
+import { categoryOfKind, intendedHead } from '../roster/intents.js';
+
+// Steps that bring another household's records into `head`'s. They keep their ids and ancestry, so bringing them
+// twice adds nothing. Custom categories come too for an admin; for anyone else, their records go where teens do not
+// see them by default.
+const carry = (vault, copies, from, head, member) => {
+  const intents = new Set();
+  const placeOf = (id) => {
+    const { kind } = from.categories[id];
+    if (head.categories[id]) return id;
+    if (kind !== 'custom') return categoryOfKind(head, kind);
+    if (!isAdmin(head, member)) return categoryOfKind(head, 'financial_legal');
+    intents.add(id);
+
+    return id;
+  };
+
+  const brought = copies
+    .filter((copy) => hasContent(copy) && !copy.locked)
+    .filter(
+      ({ category, kind }) => kind !== 'name' || (from.categories[category].kind === 'custom' && isAdmin(head, member)),
+    )
+    .map((copy) => ({ ...copy, category: placeOf(copy.category), left: undefined }));
+
+  return { intents, placeOf, steps: restoreSteps(vault, brought).map((step) => ({ ...step, carried: true })) };
+};
+
+/**
+ * The change that makes a verified chain this device's household, in place of any other. With `bring`, the present
+ * records wait in the outbox until the new household has them. Call it inside `exclusive`, and commit the result.
+ */
+const installation = async (vault, { bring, entries, heads, keys = {}, member = vault.identity.member, sync }) => {
+  const from = intendedHead(vault.meta);
+  const { lazy, roster } = storedChain(undefined, entries, heads);
+  const shown = bring && from ? [...Object.values(vault.names), ...Object.values(vault.records)] : [];
+  const { intents, steps } = carry(vault, await withHistory(vault, shown), from, roster.head, member);
+
+  // Of the waiting steps, only typed content that is not in view, and so is not brought along, is still needed.
+  const isKept = (step) =>
+    carriesContent(step) && (!from || (bring && !vault.records[step.id] && !vault.names[step.id]));
+  const kept = new Map([...vault.queues].map(([root, queue]) => [root, queue.filter(isKept)]));
+
+  interrupt(vault);
+  vault.refusals.clear();
+  vault.status = emptyStatus();
+
+  return {
+    dropped: Object.keys(headOf(vault)?.categories ?? {}),
+    lazy,
+    meta: {
+      intents: [...intents],
+      joining: null,
+      keys,
+      notices: [],
+      receipt: null,
+      removed: null,
+      roster: { ...roster, names: { ...(bring && vault.meta.roster?.names), ...roster.names } },
+      sync: { ...NO_SYNC, behind: sync.enabled, ...sync },
+    },
+    queues: new Map([...kept, ...withRestores(kept, steps)]),
+  };
+};
+
+export { carry, installation };

@@ -1,0 +1,106 @@
+import { createLock } from './async.js';
+import { toHex } from '../../protocol/bytes.js';
+
+const NO_SYNC = {
+  // True until the device holds everything that the server has. Nothing is sent, and absence proves nothing.
+  behind: false,
+  cursor: 0,
+  enabled: false,
+  first: false,
+  lastSyncAt: null,
+  missingBlobs: [],
+  premiumUntil: null,
+  pulled: null,
+  pushed: null,
+  totals: { attachments: 0, items: 0 },
+};
+
+// Small state that is sealed, stored by name and loaded at start.
+const EMPTY_META = {
+  account: null,
+  counter: 1,
+  device: null,
+  entitlement: null,
+  intents: [],
+  joining: null,
+  keys: {},
+  notices: [],
+  receipt: null,
+  removed: null,
+  roster: null,
+  snapshot: null,
+  staged: [],
+  sync: NO_SYNC,
+};
+
+const emptyData = () => ({
+  attachments: undefined,
+  // Ids of children, by parent. It only grows; `held` says what exists.
+  children: new Map(),
+  counts: { held: { attachments: 0, items: 0 }, shown: { attachments: 0, items: 0 } },
+  deviceKey: null,
+  dirtyShards: new Set(),
+  folds: new Map(),
+  // What the server is known to hold, opened: by id, one row for each category that the id has been in.
+  held: new Map(),
+  identity: null,
+  importedKeys: new Map(),
+  meta: EMPTY_META,
+  names: {},
+  // Steps that wait to be sent, by the id of the record at the root of their family.
+  queues: new Map(),
+  records: {},
+  refusals: new Map(),
+  stamp: 0,
+  successor: null,
+});
+
+// What the network last said. None of it is stored.
+const emptyStatus = () => ({
+  clockSkew: 0,
+  fork: null,
+  healed: false,
+  missingGrants: [],
+  pendingMembers: 0,
+  problem: null,
+  rejectedKeys: [],
+  rotating: 0,
+  rotationDue: true,
+  stuck: new WeakSet(),
+  sweepDue: true,
+  transfers: {},
+  waits: new Map(),
+});
+
+// The engine's whole state. Every change to stored state runs inside `exclusive`; network calls never do.
+const createContext = (ports) => ({
+  ...emptyData(),
+  downloads: new Map(),
+  // Raised whenever an answer that is still on its way must no longer be believed.
+  epoch: 0,
+  exclusive: createLock(),
+  // Names of the encrypted files on the device, and of those that a restore is about to claim.
+  files: new Set(),
+  keptFiles: new Set(),
+  listeners: new Set(),
+  locked: false,
+  opened: false,
+  ports,
+  requests: new Set(),
+  sending: createLock(),
+  status: emptyStatus(),
+  transferring: createLock(),
+  wakes: 0,
+});
+
+const newId = ({ ports }) => toHex(ports.cipher.randomBytes(16));
+
+const headOf = ({ meta }) => meta.roster?.head;
+
+// Ends every request in flight and disowns its answer.
+const interrupt = (vault) => {
+  vault.epoch += 1;
+  vault.requests.forEach((request) => request.abort());
+};
+
+export { createContext, emptyData, emptyStatus, headOf, interrupt, newId, NO_SYNC };

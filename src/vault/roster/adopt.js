@@ -1,0 +1,94 @@
+import { storedChain } from './chain.js';
+import { householdCategory } from './intents.js';
+import { canSee, isAdmin, visibleCategories } from '../../../protocol/roster.js';
+import { headOf, interrupt, NO_SYNC } from '../context.js';
+import { succeed } from '../identity/succeed.js';
+import { enqueue } from '../outbox/apply.js';
+import { commit } from '../storage/commit.js';
+
+// Rows that go are gone from the outbox's restore steps too. What the member typed stays, as "Not synced", and so
+// does an attachment whose file never reached the server.
+const queuesWithout = (vault, dropped) => {
+  const isDropped = (step) => step.type === 'restore' && !step.carried && dropped.includes(step.copy.category);
+  const queues = new Map([...vault.queues].map(([root, steps]) => [root, steps.filter((step) => !isDropped(step))]));
+
+  const stranded = vault.meta.sync.missingBlobs
+    .map((id) => vault.records[id])
+    .filter((copy) => copy?.state === 'live' && copy.author === vault.identity.member)
+    .filter(({ blob, category }) => dropped.includes(category) && vault.files.has(blob.sha256))
+    .map(({ blob, data, fileKey, id, kind, parent }) => ({
+      data,
+      file: { blob, fileKey },
+      id,
+      kind,
+      parent,
+      parentData: vault.records[parent]?.data,
+      type: 'create',
+    }));
+
+  return enqueue(vault, stranded, queues);
+};
+
+const dropHousehold = (vault, heads) => {
+  const { member } = vault.identity;
+  const { by } = heads.findLast(
+    (head, index) => !head.members[member] && (heads[index - 1] ?? headOf(vault)).members[member],
+  );
+  const names = Object.assign({}, ...[headOf(vault), ...heads].map(({ members }) => members));
+  const dropped = Object.keys(headOf(vault).categories);
+  const { meta, queues } = queuesWithout(vault, dropped);
+  const household = vault.names[householdCategory(headOf(vault))]?.data?.name ?? '';
+  const removed = by === member ? null : { by: names[by]?.name ?? '', household };
+
+  interrupt(vault);
+
+  return commit(vault, {
+    dropped,
+    meta: { ...meta, intents: [], keys: {}, notices: [], receipt: null, removed, roster: null, sync: NO_SYNC },
+    queues,
+    statements: [["DELETE FROM lazy WHERE name LIKE 'entry/%'"]],
+  });
+};
+
+/**
+ * Stores verified entries, and with them everything that they give or take away. Call it inside `exclusive`.
+ * `newKeys` are those that this device made for them.
+ */
+const adopt = async (vault, entries, heads, newKeys) => {
+  const [before, after] = [headOf(vault), heads.at(-1)];
+  const formerMember = vault.identity.member;
+
+  if (!after.members[formerMember] && after.members[vault.successor?.member]) await succeed(vault);
+  const { member } = vault.identity;
+  if (!after.members[member]) return dropHousehold(vault, heads);
+
+  const visible = visibleCategories(after, member);
+  const dropped = Object.keys(before.categories).filter(
+    (id) => canSee(before, formerMember, id) && !visible.includes(id),
+  );
+  const gained = visible.some((id) => before.categories[id] && !canSee(before, formerMember, id));
+  const lostKeys = dropped.flatMap((id) => before.categories[id].keys);
+  const keys = Object.entries({ ...vault.meta.keys, ...newKeys }).filter(([id]) => !lostKeys.includes(id));
+  const { lazy, roster } = storedChain(vault.meta.roster, entries, heads);
+  const { meta, queues } = dropped.length > 0 ? queuesWithout(vault, dropped) : {};
+
+  Object.assign(vault.status, { rotationDue: true, stuck: new WeakSet() });
+  vault.status.waits.clear();
+  vault.refusals.clear();
+  await commit(vault, {
+    dropped,
+    lazy,
+    meta: {
+      ...meta,
+      intents: isAdmin(after, member) ? vault.meta.intents.filter((id) => !after.categories[id]) : [],
+      keys: Object.fromEntries(keys),
+      roster,
+      // Earlier pulls left out a category that has just opened, so they start again.
+      sync: gained && vault.meta.sync.enabled ? { ...vault.meta.sync, behind: true, cursor: 0 } : vault.meta.sync,
+    },
+    queues,
+    refold: true,
+  });
+};
+
+export { adopt };

@@ -1,0 +1,37 @@
+import { remove, select, upsert } from './database.js';
+import { toBytes, toText } from '../../../protocol/bytes.js';
+import { mapInBatches } from '../async.js';
+
+// JSON values sealed with the device key, each bound to its table and name.
+const associated = (table, name) => toBytes(`household/v1/${table}/${name}`);
+
+const openRows = ({ deviceKey, ports }, table, rows) =>
+  mapInBatches(rows, async ({ name, sealed }) => [
+    name,
+    JSON.parse(toText(await ports.cipher.open(deviceKey, sealed, associated(table, name)))),
+  ]);
+
+const readAll = async (vault, table) =>
+  openRows(vault, table, await vault.ports.database.all(`SELECT name, sealed FROM ${table} ORDER BY rowid`, []));
+
+const readValues = async (vault, table, names) => {
+  const found = new Map(await openRows(vault, table, await select(vault.ports.database, table, 'name', names)));
+
+  return names.map((name) => found.get(name));
+};
+
+// Statements that store [name, value] pairs, in order. An undefined value removes its name.
+const storeValues = async ({ deviceKey, ports }, table, pairs) => {
+  const gone = pairs.filter(([, value]) => value === undefined).map(([name]) => name);
+  const rows = await mapInBatches(
+    pairs.filter(([, value]) => value !== undefined),
+    async ([name, value]) => [
+      name,
+      await ports.cipher.seal(deviceKey, toBytes(JSON.stringify(value)), associated(table, name)),
+    ],
+  );
+
+  return [...remove(table, 'name', gone), ...upsert(table, ['name', 'sealed'], rows)];
+};
+
+export { readAll, readValues, storeValues };

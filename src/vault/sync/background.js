@@ -1,0 +1,89 @@
+import { isConnected, maySend, pullAll, sendAll } from './rounds.js';
+import { LIMITS } from '../../../protocol/limits.js';
+import { checkAccount } from '../account/joining.js';
+import { transferAll } from '../files/transfers.js';
+import { refreshSnapshot } from '../storage/snapshot.js';
+
+const BACKOFF_MS = { first: 500, most: 60000 };
+const JOIN_POLL_MS = 2000;
+const SNAPSHOT_DELAY_MS = 2000;
+// A slow link gets more time with each failure, up to this many times the usual.
+const MOST_PATIENCE = 16;
+
+// Runs `task` whenever it is kicked, one run at a time. After a failure it backs off, and kicks wait for that.
+const createWorker = ({ clock }, task, delay = 0) => {
+  let [again, failures, running, timer] = [false, 0, false, undefined];
+
+  const later = (wait) => {
+    timer = clock.setTimeout(() => {
+      timer = undefined;
+      run();
+    }, wait);
+  };
+
+  const run = async () => {
+    [again, running] = [false, true];
+    try {
+      const next = await task({ patience: Math.min(2 ** failures, MOST_PATIENCE), retrying: failures > 0 });
+      failures = 0;
+      if (next > 0) later(next);
+      else again ||= next === 0;
+    } catch {
+      later(Math.min(BACKOFF_MS.first * 2 ** failures, BACKOFF_MS.most));
+      failures += 1;
+    }
+    running = false;
+    if (again) kick();
+  };
+
+  const kick = () => {
+    if (running) again = true;
+    else if (timer === undefined) (delay ? later : run)(delay);
+  };
+
+  const rest = () => {
+    clock.clearTimeout(timer);
+    timer = undefined;
+  };
+
+  return { kick, rest };
+};
+
+// Keeps the device in step by itself: one worker each for pulling, sending, files, joining and the snapshot.
+const startBackground = (vault) => {
+  let polled = false;
+
+  const workers = [
+    createWorker(vault.ports, async ({ patience, retrying }) => {
+      if (!isConnected(vault)) return undefined;
+
+      // The first pull answers at once, so that the status is soon known.
+      const wait = polled && !retrying ? LIMITS.waitSeconds : 0;
+      polled = true;
+      await pullAll(vault, { patience, wait });
+      if (retrying) wake();
+
+      return 0;
+    }),
+    createWorker(vault.ports, async (options) => void (maySend(vault) && (await sendAll(vault, options)))),
+    createWorker(vault.ports, async () => void (vault.opened && vault.identity && (await transferAll(vault)))),
+    createWorker(vault.ports, async () => {
+      if (!vault.opened || !['comparing', 'waiting'].includes(vault.meta.joining?.status)) return undefined;
+      await checkAccount(vault);
+
+      return JOIN_POLL_MS;
+    }),
+    createWorker(vault.ports, () => refreshSnapshot(vault), SNAPSHOT_DELAY_MS),
+  ];
+
+  const kick = () => vault.opened && workers.forEach((worker) => worker.kick());
+  const rest = () => workers.forEach((worker) => worker.rest());
+  const wake = () => {
+    rest();
+    kick();
+  };
+
+  return { kick, rest, restart: () => ((polled = false), wake()) };
+};
+
+export { startBackground };

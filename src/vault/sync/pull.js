@@ -1,0 +1,136 @@
+import { dequal } from 'dequal';
+
+import { isNews, receive } from './receive.js';
+import { request, seenBy, settle, TIMEOUT_MS } from './request.js';
+import { canSee, newestKey } from '../../../protocol/roster.js';
+import { mapInBatches } from '../async.js';
+import { headOf } from '../context.js';
+import { isWellFormed, openRow } from '../records/envelope.js';
+import { readEnvelopes } from '../records/history.js';
+import { adopt } from '../roster/adopt.js';
+import { alignRoster } from '../roster/align.js';
+import { verifyEntries } from '../roster/chain.js';
+import { openGrants } from '../roster/grants.js';
+import { commit } from '../storage/commit.js';
+import { VaultError } from '../VaultError.js';
+
+// An idle poll stores its time only this often.
+const SYNC_TIME_MS = 60000;
+
+const openAll = (vault, envelopes) =>
+  mapInBatches(envelopes, async (envelope) => ({ envelope, row: await openRow(vault, envelope) }));
+
+const isPage = (page) =>
+  [page.records, page.entries, page.grants, page.missingBlobs, page.missingGrants].every(Array.isArray) &&
+  [page.cursor, page.now, page.totals?.items, page.totals?.attachments].every(Number.isFinite);
+
+// Tries again the rows that waited for a key. Call it inside `exclusive`.
+const unlockRows = async (vault) => {
+  const rows = [...vault.held.values()].flat().filter(({ locked }) => locked === 'key');
+  const put = (await openAll(vault, await readEnvelopes(vault, rows))).filter(({ row }) => row.locked !== 'key');
+
+  if (put.length > 0) await commit(vault, { put });
+};
+
+const takeGrants = async (vault, grants) => {
+  const { keys, rejected } = openGrants(vault.identity, headOf(vault), vault.meta.keys, grants);
+  vault.status.rejectedKeys.push(...rejected);
+  if (Object.keys(keys).length === 0) return;
+
+  vault.status.rotationDue = true;
+  await commit(vault, { meta: { keys: { ...vault.meta.keys, ...keys } }, refold: true });
+  await unlockRows(vault);
+};
+
+const storePage = async (vault, page, incoming) => {
+  const { sync } = vault.meta;
+  const { cursor, mark, missingBlobs, more, premiumUntil, totals } = page;
+  const change = await receive(vault, incoming);
+  const now = vault.ports.clock.now();
+  const next = {
+    ...sync,
+    behind: more,
+    cursor,
+    first: false,
+    missingBlobs,
+    premiumUntil,
+    pulled: mark,
+    replace: undefined,
+    revive: undefined,
+  };
+  if (!more && !(Math.abs(now - sync.lastSyncAt) < SYNC_TIME_MS)) next.lastSyncAt = now;
+
+  // A new plan or new totals may let refused changes through.
+  const retry = vault.refusals.size > 0 && (premiumUntil !== sync.premiumUntil || !dequal(totals, sync.totals));
+  if (retry) vault.refusals.clear();
+  if (change.put.some(({ row }) => row.keyId !== newestKey(headOf(vault), row.category)))
+    vault.status.rotationDue = true;
+  Object.assign(vault.status, {
+    missingGrants: page.missingGrants,
+    pendingMembers: page.pending,
+    problem: null,
+    serverTime: page.now,
+    ...(Math.abs(page.now - now - vault.status.clockSkew) > SYNC_TIME_MS && { clockSkew: page.now - now }),
+  });
+
+  await commit(vault, { ...change, meta: { sync: { ...next, totals } }, refold: retry || more !== sync.behind });
+};
+
+// Gives false if the page was filtered for a roster that this device does not share, or has to be pulled again.
+const takeRoster = async (vault, epoch, before, page) => {
+  if (page.entries.length === 0 && page.head === before.hash) return true;
+
+  const heads = await verifyEntries(before, page.entries).catch(() => []);
+  if (heads.at(-1)?.hash !== page.head) {
+    await alignRoster(vault);
+    if (headOf(vault)?.hash === before.hash && page.entries.length > 0) throw new VaultError('bad-entry');
+
+    return false;
+  }
+  await settle(vault, epoch, () => headOf(vault).hash === before.hash && adopt(vault, page.entries, heads));
+
+  return true;
+};
+
+// Pulls one page, and gives true if the device is now up to date.
+const pull = async (vault, { patience = 1, wait = 0 } = {}) => {
+  const { epoch } = vault;
+  const { roster, sync } = vault.meta;
+  const seen = seenBy(vault);
+  const query = `since=${sync.cursor}&roster=${roster.hashes.length}&wait=${sync.behind ? 0 : wait}${
+    seen ? `&seen=${seen}` : ''
+  }`;
+
+  const { wakes } = vault;
+  const page = await request(vault, 'GET', `/sync?${query}`, {
+    poll: wait > 0,
+    timeout: TIMEOUT_MS * patience + wait * 1000,
+  })
+    // A poll that `wake` ended has not failed.
+    .catch((error) => (wait > 0 && vault.wakes !== wakes ? undefined : Promise.reject(error)));
+  if (!page) return true;
+  if (!isPage(page)) throw new VaultError('offline');
+  if (vault.epoch !== epoch || !(await takeRoster(vault, epoch, roster.head, page))) return false;
+
+  // Another pull may have got here first, and a new category sends the cursor back.
+  const ifCurrent = (task) =>
+    settle(vault, epoch, async () => {
+      if (vault.meta.sync.cursor !== sync.cursor || headOf(vault).hash !== page.head) return false;
+      await task();
+
+      return true;
+    });
+  if (page.grants.length > 0 && !(await ifCurrent(() => takeGrants(vault, page.grants)))) return false;
+  if (vault.epoch !== epoch) return false;
+
+  vault.status.fork = null;
+  const { member } = vault.identity;
+  const wanted = page.records.filter(
+    (row) => isWellFormed(row) && canSee(headOf(vault), member, row.category) && isNews(vault, row),
+  );
+  const incoming = await openAll(vault, wanted);
+
+  return Boolean(await ifCurrent(() => storePage(vault, page, incoming))) && !page.more;
+};
+
+export { pull, unlockRows };
