@@ -1,7 +1,7 @@
 import { settlePremium } from './premium.js';
 import { DAY_MS } from '../../protocol/limits.js';
 import { readAsMember } from '../households/access.js';
-import { changeAsMember } from '../households/change.js';
+import { changeAsMember, changeHousehold } from '../households/change.js';
 import { insist } from '../Refusal.js';
 import { fingerprint } from '../secrets.js';
 
@@ -9,12 +9,19 @@ const HOUR_MS = DAY_MS / 24;
 // Both stores keep trying a failed payment for up to 60 days.
 const RETRY_MS = 60 * DAY_MS;
 
-// Daily for refunds, and hourly from just before the paid time ends, so that a renewal leaves no gap.
+// Daily for refunds, and hourly from just before the paid time ends, for renewals.
 const nextCheck = (paidUntil, now) => {
   if (now > paidUntil + RETRY_MS) return null;
   if (now > paidUntil + DAY_MS) return now + DAY_MS;
 
   return Math.max(now + HOUR_MS, Math.min(now + DAY_MS, paidUntil - HOUR_MS));
+};
+
+// A change of plan on Google Play has a new token, and is still the same subscription.
+const requireUnclaimed = async (db, id, household) => {
+  const earlier = await db.selectFrom('purchases').select('household').where('id', '=', id).executeTakeFirst();
+
+  insist(!earlier || earlier.household === household, 'receipt-used');
 };
 
 const verifyPurchase = async (context, call) => {
@@ -24,11 +31,13 @@ const verifyPurchase = async (context, call) => {
   insist(store, 'bad-receipt', { message: 'This server does not take purchases from that store.' });
 
   const now = context.now();
-  const { paidUntil, reference } = await store.verify(receipt, { household: call.household, now });
+  const { paidUntil, reference, replaces } = await store.verify(receipt, { household: call.household, now });
   const status = { checkAt: store.recheck ? nextCheck(paidUntil, now) : null, paidUntil };
 
   return changeAsMember(context, call, async (change) => {
     const { db, household } = change;
+    if (replaces) await requireUnclaimed(db, fingerprint(receipt.store, replaces), household.id);
+
     const bound = await db
       .insertInto('purchases')
       .values({
@@ -50,4 +59,32 @@ const verifyPurchase = async (context, call) => {
   });
 };
 
-export { verifyPurchase };
+const recheck = async (context, { checkAt, household, id, paidUntil: known, reference, store }) => {
+  const now = context.now();
+  const update = (db, fields) => db.updateTable('purchases').set(fields).where('id', '=', id);
+
+  // Moving the time first claims the check among processes, and spaces out the tries while a store is down.
+  const claim = update(context.db, { checkAt: nextCheck(known, now) }).where('checkAt', '=', checkAt);
+  if (!(await claim.executeTakeFirst()).numUpdatedRows || !context.stores[store]) return;
+
+  const paidUntil = await context.stores[store].recheck(reference, now);
+
+  await changeHousehold(context, household, async (change) => {
+    await update(change.db, { checkAt: nextCheck(paidUntil, now), paidUntil }).execute();
+    await settlePremium(change);
+  });
+};
+
+const recheckPurchases = async (context) => {
+  const due = await context.db
+    .selectFrom('purchases')
+    .selectAll()
+    .where('checkAt', '<=', context.now())
+    .orderBy('checkAt')
+    .limit(100)
+    .execute();
+
+  for (const purchase of due) await recheck(context, purchase).catch(context.report);
+};
+
+export { recheckPurchases, verifyPurchase };

@@ -34,4 +34,4 @@ const createFolderStore = (folder) => {
   };
 };
 
-export { createFolderStore };
+export { createFolderStore, flushFolder };

@@ -5,24 +5,8 @@ import * as first from './migrations/001-first.js';
 // A released migration never changes. Add the next one here.
 const MIGRATIONS = { '001-first': first };
 
-// Every table of the newest schema.
-const TABLES = [
-  'accounts',
-  'blobs',
-  'codes',
-  'commits',
-  'counters',
-  'entries',
-  'grants',
-  'households',
-  'invites',
-  'joins',
-  'litter',
-  'memberships',
-  'purchases',
-  'records',
-  'sessions',
-];
+// Every table of the newest schema, and its primary key.
+const TABLES = Object.fromEntries(Object.entries(first.SCHEMA).map(([name, { key }]) => [name, key]));
 
 const migrate = async ({ db, schema }) => {
   const provider = { getMigrations: async () => MIGRATIONS };

@@ -28,6 +28,16 @@ const saveHousehold = prepared((db, values) =>
 
 const saveCommit = prepared((db, { id, seq, tag }) => db.insertInto('commits').values({ household: id, seq, tag }));
 
+// A device that is further behind than this is told `reset`, and compares its records afresh.
+const REMEMBERED = 100000;
+
+const forgetOldCommits = (db, { id, seq }) =>
+  db
+    .deleteFrom('commits')
+    .where('household', '=', id)
+    .where('seq', '<', seq - REMEMBERED)
+    .execute();
+
 // In SQLite a write transaction already locks the whole file.
 const forUpdate = (db, query) => (db.getExecutor().adapter instanceof SqliteAdapter ? query : query.forUpdate());
 
@@ -46,6 +56,7 @@ const runLocked = async ({ database, heads }, db, id, job) => {
     household.tag = randomHex(8);
     await saveHousehold(db, household);
     await saveCommit(db, household);
+    if (Math.floor(household.seq / REMEMBERED) > Math.floor(before / REMEMBERED)) await forgetOldCommits(db, household);
     await database.announce(db, id);
   }
 

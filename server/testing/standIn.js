@@ -47,14 +47,14 @@ const createStandIn = async ({ blobs, codes = ANY_CODE, databaseUrl, now, report
   const snapshot = () =>
     database.transact(async (db) => {
       const tables = {};
-      for (const table of TABLES) tables[table] = await db.selectFrom(table).selectAll().execute();
+      for (const table of Object.keys(TABLES)) tables[table] = await db.selectFrom(table).selectAll().execute();
 
       return { files: new Map(files), tables };
     });
 
   const restore = async (state) => {
     await database.transact(async (db) => {
-      for (const table of TABLES) {
+      for (const table of Object.keys(TABLES)) {
         await db.deleteFrom(table).execute();
         await insertAll(db, table, state?.tables[table] ?? []);
       }

@@ -130,4 +130,4 @@ const up = async ({ schema }) => {
   }
 };
 
-export { up };
+export { SCHEMA, up };
