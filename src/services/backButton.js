@@ -1,0 +1,4 @@
+// React Navigation listens to Android's back button itself.
+const watchBackButton = () => undefined;
+
+export { watchBackButton };
