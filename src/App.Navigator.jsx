@@ -1,11 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import PropTypes from 'prop-types';
-import React from 'react';
+import React, { useState } from 'react';
 
+import { Redirects } from './App.Redirects';
 import { style } from './App.style';
 import { Tabs } from './App.Tabs';
 import { Dialog } from './components/Dialog';
+import { Entitlement } from './components/Entitlement';
 import { Reminders } from './components/Reminders';
 import { Inert, Scene } from './components/Scene';
 import { ROUTES } from './screens/routes';
@@ -42,12 +44,17 @@ const screenLayout = ({ children }) => <Inert>{children}</Inert>;
 
 const Navigator = ({ stage }) => {
   const { dark } = useTheme();
+  const [ready, setReady] = useState(false);
 
   const routes = ROUTES.filter(({ kind, stages = ['ready'] }) => kind !== 'tab' && stages.includes(stage));
   const first = routes.find(({ starts }) => starts === stage)?.name ?? 'tabs';
 
   return (
-    <NavigationContainer documentTitle={{ enabled: false }} theme={navigationTheme(dark)}>
+    <NavigationContainer
+      documentTitle={{ enabled: false }}
+      theme={navigationTheme(dark)}
+      onReady={() => setReady(true)}
+    >
       <Stack.Navigator initialRouteName={first} screenLayout={screenLayout} screenOptions={screenOptions}>
         {stage === 'ready' && <Stack.Screen component={Tabs} name="tabs" />}
         {routes.map(({ load, name }) => (
@@ -57,7 +64,13 @@ const Navigator = ({ stage }) => {
         ))}
         <Stack.Screen component={Dialog} name="dialog" />
       </Stack.Navigator>
-      {stage === 'ready' && <Reminders />}
+      {ready && <Redirects />}
+      {ready && stage === 'ready' && (
+        <>
+          <Entitlement />
+          <Reminders />
+        </>
+      )}
     </NavigationContainer>
   );
 };

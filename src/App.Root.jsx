@@ -1,35 +1,52 @@
 import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
-import React, { useEffect } from 'react';
+import React, { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Navigator } from './App.Navigator';
 import { style } from './App.style';
 import { Failure, ToastProvider, View } from './components';
+import { Lock } from './components/Lock';
 import { TEXT } from './modules/strings';
 import { openVault, selectOpening, selectStage } from './store';
+import { selectLock } from './store/lock';
+import { openLock } from './store/lockActions';
 import { useTheme } from './theme';
 
 const Root = ({ fontsReady }) => {
   const { dark } = useTheme();
   const dispatch = useDispatch();
-  const opening = useSelector(selectOpening);
   const stage = useSelector(selectStage);
+  const status = useSelector((state) =>
+    selectOpening(state) === 'open' ? selectLock(state).status : selectOpening(state),
+  );
+  const [tried, setTried] = useState(false);
 
-  useEffect(() => {
-    dispatch(openVault());
+  // Nothing of the vault is drawn before it is known whether it is locked.
+  const handleOpen = useCallback(async () => {
+    setTried(false);
+    await dispatch(openVault());
+    await dispatch(openLock());
+    setTried(true);
   }, [dispatch]);
 
-  const failure = TEXT.common.opening[opening];
+  useEffect(() => {
+    handleOpen();
+  }, [handleOpen]);
+
+  const ready = fontsReady && tried;
+  const failure = TEXT.common.opening[status];
 
   return (
     <View role="main" style={style.root}>
       <StatusBar style={dark ? 'light' : 'dark'} />
-      {fontsReady && failure && <Failure {...failure} onRetry={() => dispatch(openVault())} />}
-      {fontsReady && opening === 'open' && stage !== 'closed' && (
-        <ToastProvider>
-          <Navigator key={stage} stage={stage} />
-        </ToastProvider>
+      {ready && failure && <Failure {...failure} onRetry={handleOpen} />}
+      {ready && status === 'open' && stage !== 'closed' && (
+        <Lock>
+          <ToastProvider>
+            <Navigator key={stage} stage={stage} />
+          </ToastProvider>
+        </Lock>
       )}
     </View>
   );

@@ -6,6 +6,7 @@ import StyleSheet from 'react-native-extended-stylesheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { style } from './Sheet.style';
+import { useSheetKeys } from './useSheetKeys';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { useTheme } from '../../theme';
@@ -29,6 +30,7 @@ const Sheet = ({ children, footer, title, onClose }) => {
   }, [offset]);
 
   const handleClose = () => (onClose ? onClose() : navigation.goBack());
+  const keys = useSheetKeys(handleClose);
   const above = { minHeight: insets.top + StyleSheet.value('$spaceL') };
   const placed = { paddingBottom: insets.bottom + StyleSheet.value('$spaceM'), transform: [{ translateY: offset }] };
 
@@ -36,6 +38,7 @@ const Sheet = ({ children, footer, title, onClose }) => {
     <KeyboardAvoidingView behavior="padding" style={style.veil}>
       <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={handleClose} style={[style.outside, above]} />
       <Animated.View
+        {...keys}
         aria-label={title}
         aria-modal
         role="dialog"

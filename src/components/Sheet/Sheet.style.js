@@ -15,6 +15,8 @@ const style = StyleSheet.create({
     borderTopRightRadius: '$spaceM',
     borderWidth: '$borderWidth',
     flexShrink: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     maxWidth: '$columnWidth',
     width: '100%',
   },

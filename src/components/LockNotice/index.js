@@ -1,0 +1,2 @@
+export * from './LockNotice';
+export * from './PinOffer';

@@ -1,0 +1,2 @@
+export * from './NewPin';
+export * from './NewPinSheet';

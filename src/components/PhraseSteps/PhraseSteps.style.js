@@ -1,0 +1,9 @@
+import StyleSheet from 'react-native-extended-stylesheet';
+
+const style = StyleSheet.create({
+  position: { flexShrink: 0, minWidth: '$fontSizeTiny * 1.25', textAlign: 'right' },
+  word: { gap: '$spaceXS + $spaceXXS' },
+  words: { paddingHorizontal: '$spaceS + $spaceXS' },
+});
+
+export { style };

@@ -1,0 +1,2 @@
+export * from './PhraseSteps';
+export * from './PhraseWords';

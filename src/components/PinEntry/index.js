@@ -1,0 +1,2 @@
+export * from './PinEntry';
+export * from './PinSheet';

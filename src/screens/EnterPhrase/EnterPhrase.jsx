@@ -1,0 +1,36 @@
+import React, { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { Button, Screen, useAttempt, useConfirm } from '../../components';
+import { NameForm } from '../../components/NameForm';
+import { PhraseForm } from '../../components/PhraseForm';
+import { TEXT } from '../../modules/strings';
+import { selectStage, vault } from '../../store';
+
+const { enter } = TEXT.account;
+
+const EnterPhrase = () => {
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const keyGone = useSelector(selectStage) === 'needs-phrase';
+  const [lost, setLost] = useState(false);
+
+  // A new key is never made over existing data: that has to be erased first, and only by choice.
+  const handleLost = async () => {
+    if (!keyGone) setLost(await confirm(enter.newIdentity));
+    else if (await confirm({ ...enter.erase, danger: true })) await attempt(() => vault.signOut());
+  };
+
+  if (lost) return <NameForm onBack={() => setLost(false)} />;
+
+  return (
+    <Screen subtitle={keyGone ? enter.keyGone : enter.text} title={enter.title}>
+      <PhraseForm action={enter.action} onSubmit={(text) => vault.enterPhrase(text)} />
+      <Button plain small onPress={handleLost}>
+        {enter.lost}
+      </Button>
+    </Screen>
+  );
+};
+
+export { EnterPhrase };

@@ -1,0 +1,42 @@
+import React from 'react';
+import { useSelector } from 'react-redux';
+
+import { Row, Screen, Text } from '../../components';
+import { DataSettings } from '../../components/DataSettings';
+import { FamilySettings } from '../../components/FamilySettings';
+import { LockSettings } from '../../components/LockSettings';
+import { PlanSettings } from '../../components/PlanSettings';
+import { SyncSettings } from '../../components/SyncSettings';
+import { VaultSettings } from '../../components/VaultSettings';
+import { GLYPH } from '../../modules/icons';
+import { TEXT } from '../../modules/strings';
+import { selectAccount, selectHousehold } from '../../store';
+
+const { settings } = TEXT.account;
+
+const Settings = () => {
+  const { email, name } = useSelector(selectAccount);
+  const household = useSelector(selectHousehold);
+
+  return (
+    <Screen title={settings.title}>
+      <Row
+        caption={email ?? settings.deviceOnly}
+        detail={TEXT.common.roles[household?.role]}
+        glyph={GLYPH.member}
+        title={name}
+      />
+      <SyncSettings />
+      <LockSettings />
+      <VaultSettings />
+      <PlanSettings />
+      <DataSettings />
+      <FamilySettings />
+      <Text caption center muted>
+        {settings.privacy}
+      </Text>
+    </Screen>
+  );
+};
+
+export { Settings };
