@@ -166,7 +166,7 @@ const transfer = {
     caption: 'Bring back what a backup file holds',
     done: 'Your backup is restored',
     facts: [
-      { title: 'Nothing newer is overwritten', text: 'What is missing comes back, and nothing is doubled.' },
+      { title: 'Nothing newer is overwritten', text: 'What is missing comes back, once. Later edits and deletions stay as they are.' },
       { title: 'Checked first', text: 'A damaged or altered file is refused before anything changes.' },
     ],
     failed: 'Nothing was restored',

@@ -11,6 +11,7 @@ import { formatDay, toDay } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectAccount, vault } from '../../store';
+import { writeBackup } from '../../store/backup';
 import { markBackedUp, selectBackedUpAt } from '../../store/transfer';
 
 const { backup, missing } = TEXT.transfer;
@@ -26,7 +27,7 @@ const Backup = ({ navigation }) => {
       const at = Date.now();
       const name = `household-${lightFormat(at, 'yyyy-MM-dd-HHmmss')}.hkovault`;
       const made = await output({ mime: 'application/octet-stream', name }, (sink) =>
-        vault.writeBackup(sink, { onProgress }),
+        writeBackup(vault, sink, { onProgress }),
       );
       if (made) dispatch(markBackedUp(at));
 

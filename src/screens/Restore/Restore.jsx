@@ -7,6 +7,7 @@ import { JobProgress, useJob, useSource } from '../../components/Job';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectStage, vault } from '../../store';
+import { inspectBackup, restoreBackup } from '../../store/backup';
 
 const { chooseFile, chooseOther, restore: words } = TEXT.transfer;
 const PHRASE_REASONS = ['bad-phrase', 'other-phrase', 'wrong-phrase'];
@@ -28,13 +29,13 @@ const Restore = () => {
       if (!picked) return;
 
       setNeedsPhrase(undefined);
-      setNeedsPhrase((await vault.inspectBackup(picked)).needsPhrase);
+      setNeedsPhrase((await inspectBackup(vault, picked)).needsPhrase);
     });
 
   // On a new device the vault opens in this screen's place, so the toast is what says that it worked.
   const handleRestore = () =>
     run(async (onProgress) => {
-      await vault.restoreBackup(source, { onProgress, phrase: needsPhrase ? phrase : undefined });
+      await restoreBackup(vault, source, { onProgress, phrase: needsPhrase ? phrase : undefined });
       if (stage !== 'ready') toast(words.done);
       drop();
 

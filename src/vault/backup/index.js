@@ -1,0 +1,2 @@
+export * from './restoreBackup.js';
+export * from './writeBackup.js';
