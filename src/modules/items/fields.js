@@ -14,7 +14,7 @@ const FIELD_KINDS = {
   date: { calendar: true },
   expiry: { calendar: true },
   number: { exact: true, keyboard: 'number-pad' },
-  amount: { keyboard: 'decimal-pad' },
+  amount: { keyboard: 'numbers-and-punctuation' },
   list: { lines: true, multiline: true },
   steps: { lines: true, multiline: true },
   choice: {},

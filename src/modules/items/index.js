@@ -1,3 +1,4 @@
+export * from './audience.js';
 export * from './dates.js';
 export * from './emergency.js';
 export * from './fields.js';
@@ -8,4 +9,5 @@ export * from './suggestions.js';
 export * from './templates/index.js';
 export * from './titles.js';
 export * from './validation.js';
+export * from './versions.js';
 export * from './wifi.js';

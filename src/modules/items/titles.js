@@ -1,4 +1,5 @@
 import { displayValue, kindOf } from './fields.js';
+import { GLYPH } from '../icons.js';
 import { memoByIdentity } from '../memoByIdentity.js';
 import { templateOf } from './templates/index.js';
 import { fold } from '../search/fold.js';
@@ -11,6 +12,8 @@ const titleOf = ({ conflictOf, data, locked }) => {
 
   return conflictOf ? TEXT.vault.conflictCopy(title) : title;
 };
+
+const glyphOf = ({ data }) => (data ? templateOf(data.template).glyph : GLYPH.lock);
 
 // The second line of a row: who it is about, and the first thing in it that is no secret.
 const summaryOf = ({ data }) => {
@@ -33,4 +36,4 @@ const sortItems = (items) =>
     .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
     .map(({ item }) => item);
 
-export { sortItems, summaryOf, titleOf };
+export { glyphOf, sortItems, summaryOf, titleOf };

@@ -20,12 +20,14 @@ const { invalid } = TEXT.vault;
 const text = (max) => z.string().check(z.maxLength(max, { error: ({ input }) => invalid.tooLong(max, input.length) }));
 const named = (max, message) => text(max).check(z.regex(/\S/, message));
 
+const label = named(ITEM_LIMITS.label, invalid.noLabel);
+
 // No value is refused for its format: a phone number may hold words, and an account number anything.
 const schema = z
   .looseObject({
     about: text(ITEM_LIMITS.about),
     fields: z
-      .array(z.looseObject({ label: named(ITEM_LIMITS.label, invalid.noLabel), value: text(ITEM_LIMITS.value) }))
+      .array(z.looseObject({ label, value: text(ITEM_LIMITS.value) }))
       .check(z.maxLength(ITEM_LIMITS.fields, invalid.tooManyFields(ITEM_LIMITS.fields))),
     notes: text(ITEM_LIMITS.notes),
     title: named(ITEM_LIMITS.title, invalid.noTitle),
@@ -49,4 +51,6 @@ const itemProblems = (data) =>
     (schema.safeParse(data).error?.issues ?? []).map(({ message, path }) => [placeOf(data, path), message]),
   );
 
-export { ITEM_LIMITS, itemProblems };
+const labelProblem = (name) => label.safeParse(name).error?.issues[0].message;
+
+export { ITEM_LIMITS, itemProblems, labelProblem };

@@ -16,9 +16,12 @@ const templatesFor = (categoryKind) => {
   return TEMPLATES.filter((template) => rank(template) >= 0).sort((a, b) => rank(a) - rank(b));
 };
 
+const commonTemplates = () =>
+  ['wifi', 'shutoff', 'contact', 'medical', 'login', 'code', 'insurance', 'note'].map(templateOf);
+
 const templateFields = (id) => [...templateOf(id).fields, ...templateOf(id).more];
 
 export { NO, YES } from './field.js';
 export { SECURITY } from './home.js';
 export { HEALTH } from './money.js';
-export { templateFields, templateOf, TEMPLATES, templatesFor };
+export { commonTemplates, templateFields, templateOf, TEMPLATES, templatesFor };

@@ -46,7 +46,7 @@ const notes = [
     name: 'Note',
     type: 'note',
     glyph: 'note-text-outline',
-    categories: ['procedures', 'custom'],
+    categories: ['procedures'],
     example: 'Paint colours',
     words: 'memo',
     fields: [],

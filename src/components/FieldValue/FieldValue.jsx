@@ -1,0 +1,26 @@
+import PropTypes from 'prop-types';
+import React from 'react';
+
+import { Actions } from './components/Actions';
+import { Secret } from './components/Secret';
+import { Value } from './components/Value';
+import { style } from './FieldValue.style';
+import { Text } from '../Text';
+import { View } from '../View';
+
+// One field as it is read: masked if secret, with what can be done with it. `compact` leaves out copying.
+const FieldValue = ({ compact, field }) => (
+  <View row style={style.field}>
+    <View flex>
+      <Text bold caption error={field.key === 'warning'} muted>
+        {field.label}
+      </Text>
+      {field.secret ? <Secret field={field} /> : <Value field={field} />}
+    </View>
+    <Actions compact={compact} field={field} />
+  </View>
+);
+
+FieldValue.propTypes = { compact: PropTypes.bool, field: PropTypes.object.isRequired };
+
+export { FieldValue };

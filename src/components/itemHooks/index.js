@@ -1,0 +1,4 @@
+export * from './useAddItem';
+export * from './useCopy';
+export * from './useOpenLink';
+export * from './useReveal';

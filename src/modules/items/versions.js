@@ -1,0 +1,26 @@
+import { dequal } from 'dequal';
+
+import { fieldOf } from './fields.js';
+import { formatDay, formatTime, toDayTime } from '../days.js';
+import { TEXT } from '../strings/index.js';
+
+// The names of what differs between two versions, and none of the values.
+const changedLabels = (before, after) => {
+  const parts = { about: TEXT.vault.about, notes: TEXT.vault.notes, title: TEXT.vault.form.title };
+
+  return [
+    ...after.fields.filter((field) => !dequal(field, fieldOf(before, field.key))).map(({ label }) => label),
+    ...before.fields.filter(({ key }) => !fieldOf(after, key)).map(({ label }) => label),
+    ...Object.keys(parts)
+      .filter((part) => (before[part] ?? '') !== (after[part] ?? ''))
+      .map((part) => parts[part]),
+  ];
+};
+
+const formatMoment = (at) => {
+  const moment = toDayTime(new Date(at));
+
+  return `${formatDay(moment)}, ${formatTime(moment)}`;
+};
+
+export { changedLabels, formatMoment };

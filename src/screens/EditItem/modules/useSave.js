@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useAttempt, useLeaveGuard, useToast } from '../../../components';
+import { attachmentChanges, discardAttachments } from '../../../components/AttachmentsField';
+import { itemProblems } from '../../../modules/items';
+import { TEXT } from '../../../modules/strings';
+import { vault } from '../../../store';
+
+// Problems show from the first try at saving, and go as they are put right.
+const useSave = ({ close, data, dirty, draft: { base, category, files, id, isNew }, edited }) => {
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const [tried, setTried] = useState(false);
+  const [failure, setFailure] = useState();
+  const release = useLeaveGuard(dirty, {
+    onDiscard: () => attempt(() => Promise.all([close(), files.length && discardAttachments(files)])),
+  });
+
+  const save = async () => {
+    setTried(true);
+    setFailure(undefined);
+    if (Object.keys(itemProblems(data)).length) return;
+
+    const change = isNew ? { type: 'create', kind: 'item' } : { type: 'edit', base };
+    const changes = [
+      ...(isNew || edited ? [{ ...change, category, data, id }] : []),
+      ...(files.length ? attachmentChanges(files, id) : []),
+    ];
+    const { ok, value } = await attempt(() => vault.apply(changes), { onError: setFailure });
+    if (!ok) return;
+
+    await attempt(close);
+    release();
+
+    const copy = value.copies[id];
+    const { routes } = navigation.getState();
+    if (copy) toast(TEXT.vault.form.conflict);
+    if (!copy && routes.at(-2)?.params?.id === id) navigation.goBack();
+    else navigation.replace('item', { id: copy ?? id });
+  };
+
+  const problems = tried ? itemProblems(data) : {};
+  const [first] = Object.values(problems);
+
+  return { failure: failure ?? problems.item ?? (first && TEXT.vault.form.fix), problems, save };
+};
+
+export { useSave };

@@ -1,0 +1,7 @@
+import StyleSheet from 'react-native-extended-stylesheet';
+
+const style = StyleSheet.create({
+  match: { backgroundColor: '$colorAccent' },
+});
+
+export { style };

@@ -1,0 +1,7 @@
+import StyleSheet from 'react-native-extended-stylesheet';
+
+const style = StyleSheet.create({
+  fields: { paddingRight: '$spaceS', paddingVertical: '$spaceXS' },
+});
+
+export { style };

@@ -1,0 +1,3 @@
+const CLIPBOARD_MS = 60_000;
+
+export { CLIPBOARD_MS };
