@@ -2,6 +2,7 @@ import { formatAmount } from '../amounts.js';
 import { byDate, dayOf, formatDay, formatTime } from '../days.js';
 import { displayValue, kindOf, linesOf, titleOf, wifiCode } from '../items/index.js';
 import { TEXT } from '../strings/index.js';
+import { formatTripDays } from '../trips.js';
 
 const { plans, transfer, vault } = TEXT;
 const WIFI_CODE = 'wifiCode';
@@ -49,7 +50,7 @@ const checklistBlock = ({ data }, ticks) => ({
 });
 
 const tripBlock = ({ data }, entries) => ({
-  caption: plans.range(formatDay(data.startDate), formatDay(data.endDate)),
+  caption: formatTripDays(data),
   rows: [...entries].sort(byDate('startsAt')).map(({ data: entry }) => ({
     label: when(entry.startsAt),
     value: [
