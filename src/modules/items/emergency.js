@@ -6,6 +6,8 @@ import { fold } from '../search/fold.js';
 // The order in which a hospital desk asks.
 const CARD_ORDER = ['medical', 'allergy', 'medication', 'healthInsurance', 'insurance'];
 
+const place = ({ data }) => CARD_ORDER.indexOf(data.template);
+
 const isCover = ({ data }) =>
   data.template === 'healthInsurance' || (data.template === 'insurance' && openValue(data, 'kind') === HEALTH);
 
@@ -37,11 +39,7 @@ const peopleOf = (items) => {
     if (!named.length && !cover.data.about?.trim()) cardFor('', '').items.push(cover);
   }
 
-  const place = ({ data }) => CARD_ORDER.indexOf(data.template);
-
-  return [...cards.values()]
-    .map((card) => ({ ...card, items: card.items.sort((a, b) => place(a) - place(b)) }))
-    .sort((a, b) => !a.name - !b.name || a.name.localeCompare(b.name));
+  return [...cards.values()].sort((a, b) => !a.name - !b.name || a.name.localeCompare(b.name));
 };
 
 // `items` are the live items that this member sees. The card with an empty name holds what names nobody.
@@ -60,7 +58,7 @@ const emergencyOf = (items, categories) => {
 
   return {
     contacts: those(isEmergencyContact),
-    people: peopleOf(those(isMedical)),
+    people: peopleOf(those(isMedical).sort((a, b) => place(a) - place(b))),
     plans: those(({ data }) => data.template === 'plan'),
     shutoffs: those(({ data }) => data.template === 'shutoff'),
   };

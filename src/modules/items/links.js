@@ -1,6 +1,10 @@
 const KEYPAD = '22233344455566677778889999';
-const NUMBER =
-  /(\+?\(?(?:\d{2,5}\/)?[\d*#][\d*#\u00a0 ().\u2010-\u2015-]*(?:(?<=-)[A-Z][A-Z\d-]+\b)?)(?:,? *(?:x|[eE]xt\.?|extension) *(\d+))?/g;
+const PART = String.raw`(?:\(\+?\d+\)|[\d*#])`;
+const GAP = String.raw`(?:(?: - | -|- )(?=\d{3})|[ .-]?)`;
+const LETTERS = String.raw`(?:-[A-Z][A-Z\d-]+\b)?`;
+const EXTENSION = String.raw`(?:[, (]*(?:x|[eE]xt\.?|extension) *(\d+))?`;
+const NUMBER = new RegExp(String.raw`(\+?(?:\d{2,5}\/)?${PART}(?:${GAP}${PART})*${LETTERS})${EXTENSION}`, 'g');
+const HOURS = /\b\d{1,2} ?(\/7|h|hrs?|hours?|am|pm)\b/gi;
 // Two numbers written side by side must not be dialled as one.
 const MAX_DIGITS = 15;
 
@@ -17,7 +21,12 @@ const dialled = (written) =>
     .replace(/[^\d+*#]/g, '');
 
 const phone = (value) => {
-  const numbers = [...value.normalize('NFKC').matchAll(NUMBER)]
+  const plain = value
+    .slice(0, 500)
+    .normalize('NFKC')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/ +/g, ' ');
+  const numbers = [...plain.replace(HOURS, '').matchAll(NUMBER)]
     .map(([, written, extension]) => ({ digits: dialled(written), extension }))
     .filter(({ digits }) => digits.length >= 3 && digits.replace('+', '').length <= MAX_DIGITS);
   const number = numbers.find(({ digits }) => digits.length >= 7) ?? numbers.at(-1);
@@ -48,6 +57,7 @@ const address = (value, platform) => `${MAPS[platform]}${encoded(value.replace(/
 const LINKS = { address, email, phone, url };
 
 // What another app can open for a field. The scheme is always one written here, never one from the value.
-const linkOf = ({ kind, value }, platform) => (value.trim() ? LINKS[kind]?.(value.trim(), platform) : undefined);
+const linkOf = ({ kind, value }, platform) =>
+  value.trim() && Object.hasOwn(LINKS, kind) ? LINKS[kind](value.trim(), platform) : undefined;
 
 export { linkOf };

@@ -10,7 +10,7 @@ const home = [
     glyph: 'wifi',
     categories: ['home_utilities'],
     example: 'Home Wi-Fi',
-    words: 'wireless wlan internet network router broadband ssid',
+    words: 'fi wireless wlan internet network router broadband ssid',
     fields: [field('network', 'Network name', 'code'), secret('password', 'Password', 'password')],
     more: [
       choice('security', 'Security', [SECURITY.wpa, SECURITY.wep, SECURITY.open]),
