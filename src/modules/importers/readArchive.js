@@ -22,7 +22,7 @@ const recordSchema = z.object({
   id: text,
   kind: z.enum(['attachment', 'checklist', 'entry', 'item', 'payment', 'trip']),
   parent: text.optional(),
-  pinned: z.boolean().default(false),
+  pinned: z.boolean().optional(),
   ticked: z.array(text).default([]),
 });
 
