@@ -7,6 +7,7 @@ import { Button, Card, Grid, Text, Tile } from '../../../components';
 import { DueBanner } from '../../../components/DuePayments';
 import { FamilyNotices } from '../../../components/FamilyNotices';
 import { useAddItem } from '../../../components/itemHooks';
+import { LockNotice } from '../../../components/LockNotice';
 import { SyncStatus } from '../../../components/SyncStatus';
 import { GLYPH } from '../../../modules/icons';
 import { TEXT } from '../../../modules/strings';
@@ -46,6 +47,7 @@ const Shortcuts = memo(function Shortcuts() {
           <Button onPress={() => addItem({})}>{home.first}</Button>
         </Card>
       )}
+      <LockNotice />
     </>
   );
 });
