@@ -50,6 +50,7 @@ const phone = (displayName, preset) => ({
   },
   resolver: preset.resolver,
   setupFiles: [...preset.setupFiles, ...mocks],
+  setupFilesAfterEnv: ['<rootDir>/test/afterEnv.js'],
   testEnvironment: preset.testEnvironment,
   testMatch: ['<rootDir>/src/**/*.test.js?(x)'],
   testPathIgnorePatterns: PLAIN_FOLDERS.map((folder) => `<rootDir>/${folder}/`),

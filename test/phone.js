@@ -1,19 +1,19 @@
 import { EventEmitter } from 'node:events';
 
+// `biometrics` is 'none', 'accepts' or 'refuses'.
+const CONDITIONS = { appState: 'active', biometrics: 'none', diskFull: false, failingReads: 0, network: 'WIFI' };
+
 // What the mocked native modules hold. It is global so that it outlives a restart of the app's modules.
 globalThis.testPhone ??= {
-  appState: 'active',
-  // 'none', 'accepts' or 'refuses'.
-  biometrics: 'none',
+  ...CONDITIONS,
   databases: new Map(),
-  diskFull: false,
   events: new EventEmitter().setMaxListeners(0),
-  failingReads: 0,
   keychain: new Map(),
-  network: 'WIFI',
 };
 
 const phone = globalThis.testPhone;
+
+const resetPhone = () => Object.assign(phone, CONDITIONS);
 
 const networkState = () => {
   const isConnected = phone.network !== 'NONE';
@@ -39,4 +39,4 @@ const listen = (event, listener) => {
   return { remove: () => phone.events.off(event, listener) };
 };
 
-export { listen, networkState, phone, setAppState, setNetwork };
+export { listen, networkState, phone, resetPhone, setAppState, setNetwork };

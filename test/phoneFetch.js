@@ -1,9 +1,5 @@
-import { runInThisContext } from 'node:vm';
-
+import { node } from './outsideJest';
 import { phone } from './phone';
-
-// Expo replaces fetch inside Jest's sandbox, so Node's own comes from outside it.
-const node = runInThisContext('globalThis');
 
 const phoneFetch = async (url, options) => {
   if (phone.network === 'NONE') throw new Error('fetch failed: The Internet connection appears to be offline.');

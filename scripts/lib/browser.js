@@ -6,6 +6,7 @@ import { delimiter, join } from 'node:path';
 import { run, stop, tool } from './shell.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const QUIET_FLAGS = ['--disable-gpu', '--disable-quic'];
 const { CHROME_PATH, LOCALAPPDATA, PATH = '', PROGRAMFILES } = process.env;
 
 const findBrowser = () =>
@@ -29,4 +30,4 @@ const installBrowser = async () => {
   if (!findBrowser()) stop('Chromium could not be installed. Install it or Chrome, or set CHROME_PATH to its program.');
 };
 
-export { findBrowser, installBrowser };
+export { findBrowser, installBrowser, QUIET_FLAGS };
