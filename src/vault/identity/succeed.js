@@ -20,7 +20,7 @@ const rewrap = async ({ identity, ports, successor }) => {
 };
 
 // Hands the device's data to the nominated identity, together with `change`. Call it inside `exclusive`.
-const succeed = async (vault, change = {}) => {
+const succeed = async (vault, change) => {
   const { identity, successor } = vault;
   const { successorToken: token, ...account } = vault.meta.account;
   const statements = [...(change.statements ?? []), await rewrap(vault)];

@@ -1,21 +1,32 @@
 import { dequal } from 'dequal';
 
-import { rehome } from './conflicts.js';
+import { copyId, rehome } from './conflicts.js';
 import { beside, COPIED, hasUnseenChild, obstacle, replacement, withChildren } from './steps.js';
-import { deriveId } from '../../../protocol/bytes.js';
 import { hasContent } from '../../../protocol/records.js';
-import { ancestryName, descends, joinAncestry } from '../records/ancestry.js';
+import { descends, joinAncestry } from '../records/ancestry.js';
 
 // A `restore` step holds a whole copy that the server lacks, holds older, or has replaced with something unreadable.
 
 const keepBoth = (step, current) => {
-  const id = deriveId('copy', step.id, ancestryName(step.copy));
+  const id = copyId(step.id, step.copy);
   const copy = { ...step.copy, conflictOf: step.id, id, left: undefined };
   const { carried, kind, parent, parentData } = step;
 
   return {
     divert: [[step.id, { data: copy.data, id, parent, whole: current.state !== 'live' }]],
-    steps: [replacement(step, 'copy', { carried, children: [], copy, id, kind, parent, parentData, type: 'restore' })],
+    steps: [
+      replacement(step, 'copy', {
+        carried,
+        children: [],
+        copy,
+        id,
+        ifAbsent: true,
+        kind,
+        parent,
+        parentData,
+        type: 'restore',
+      }),
+    ],
   };
 };
 
@@ -41,7 +52,7 @@ const restore = (family, step, context) => {
   if (found?.locked === 'key') return { blocked: 'locked', writes: [copy] };
 
   const current = found?.locked ? undefined : found;
-  if (current && descends(current, copy)) return {};
+  if (current && (step.ifAbsent || descends(current, copy))) return {};
 
   const newer = !current || descends(copy, current);
   // Only someone who sees where the record went can put it there.

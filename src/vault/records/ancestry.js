@@ -9,10 +9,4 @@ const joinAncestry = (first, second) => {
   return joined;
 };
 
-// The same on every device that holds the same copy.
-const ancestryName = ({ ancestry }) =>
-  Object.keys(ancestry)
-    .sort()
-    .map((device) => [device, ancestry[device]]);
-
-export { ancestryName, descends, joinAncestry };
+export { descends, joinAncestry };

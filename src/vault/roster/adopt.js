@@ -6,11 +6,17 @@ import { succeed } from '../identity/succeed.js';
 import { enqueue } from '../outbox/apply.js';
 import { commit } from '../storage/commit.js';
 
-// Rows that go are gone from the outbox's restore steps too. What the member typed stays, as "Not synced", and so
+// Rows that go are gone from the outbox's restore steps too. What the member wrote stays, as "Not synced", and so
 // does an attachment whose file never reached the server.
 const queuesWithout = (vault, dropped) => {
-  const isDropped = (step) => step.type === 'restore' && !step.carried && dropped.includes(step.copy.category);
-  const queues = new Map([...vault.queues].map(([root, steps]) => [root, steps.filter((step) => !isDropped(step))]));
+  const remaining = (step) => {
+    if (step.type !== 'restore' || step.carried || !dropped.includes(step.copy.category)) return [step];
+
+    const isOwn = step.author === vault.identity.member && step.copy.state === 'live' && step.kind !== 'tick';
+
+    return isOwn ? [{ ...step, carried: true }] : [];
+  };
+  const queues = new Map([...vault.queues].map(([root, steps]) => [root, steps.flatMap(remaining)]));
 
   const stranded = vault.meta.sync.missingBlobs
     .map((id) => vault.records[id])
@@ -37,6 +43,7 @@ const dropHousehold = (vault, heads) => {
   const names = Object.assign({}, ...[headOf(vault), ...heads].map(({ members }) => members));
   const dropped = Object.keys(headOf(vault).categories);
   const { meta, queues } = queuesWithout(vault, dropped);
+  vault.meta.intents.forEach((id) => queues.set(id, []));
   const household = vault.names[householdCategory(headOf(vault))]?.data?.name ?? '';
   const removed = by === member ? null : { by: names[by]?.name ?? '', household };
 
@@ -58,8 +65,8 @@ const adopt = async (vault, entries, heads, newKeys) => {
   const [before, after] = [headOf(vault), heads.at(-1)];
   const formerMember = vault.identity.member;
 
-  if (!after.members[formerMember] && after.members[vault.successor?.member]) await succeed(vault);
-  const { member } = vault.identity;
+  const replaced = !after.members[formerMember] && after.members[vault.successor?.member];
+  const { member } = replaced ? vault.successor : vault.identity;
   if (!after.members[member]) return dropHousehold(vault, heads);
 
   const visible = visibleCategories(after, member);
@@ -70,17 +77,21 @@ const adopt = async (vault, entries, heads, newKeys) => {
   const lostKeys = dropped.flatMap((id) => before.categories[id].keys);
   const keys = Object.entries({ ...vault.meta.keys, ...newKeys }).filter(([id]) => !lostKeys.includes(id));
   const { lazy, roster } = storedChain(vault.meta.roster, entries, heads);
-  const { meta, queues } = dropped.length > 0 ? queuesWithout(vault, dropped) : {};
+  const { meta, queues = new Map() } = dropped.length > 0 ? queuesWithout(vault, dropped) : {};
+
+  // Someone who is no longer an admin cannot add a category. Its name goes, and its records are "Not synced".
+  const intents = vault.meta.intents.filter((id) => !after.categories[id]);
+  if (!isAdmin(after, member)) intents.splice(0).forEach((id) => queues.set(id, []));
 
   Object.assign(vault.status, { rotationDue: true, stuck: new WeakSet() });
   vault.status.waits.clear();
   vault.refusals.clear();
-  await commit(vault, {
+  await (replaced ? succeed : commit)(vault, {
     dropped,
     lazy,
     meta: {
       ...meta,
-      intents: isAdmin(after, member) ? vault.meta.intents.filter((id) => !after.categories[id]) : [],
+      intents,
       keys: Object.fromEntries(keys),
       roster,
       // Earlier pulls left out a category that has just opened, so they start again.

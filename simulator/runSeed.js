@@ -1,0 +1,62 @@
+import { CONTENT_ACTIONS } from './contentActions.js';
+import { FAMILY_ACTIONS } from './familyActions.js';
+import { SYNC_ACTIONS } from './syncActions.js';
+import { judge } from './verdict.js';
+import { createWorld, isExpected, tally } from './world.js';
+
+const STEPS = 120;
+
+const weighted = (actions) =>
+  Object.entries(actions).flatMap(([name, [weight, act]]) => Array(weight).fill([name, act]));
+
+const SOLO = weighted({ ...CONTENT_ACTIONS, ...SYNC_ACTIONS, 'add category': FAMILY_ACTIONS['add category'] });
+const FAMILY = weighted({ ...CONTENT_ACTIONS, ...SYNC_ACTIONS, ...FAMILY_ACTIONS });
+
+const observe = (world) => {
+  for (const phone of world.phones) {
+    const seen = phone.device.getState().household?.categories.map(({ id }) => id) ?? [];
+    if (phone.seen?.some((id) => !seen.includes(id))) world.model.shutOut(phone);
+    phone.seen = seen;
+    world.model.checkSight(phone);
+  }
+};
+
+// Gives false if the chosen action found nothing to act on.
+const takeStep = async (world) => {
+  const phone = world.random.pick(world.phones.filter(({ device }) => device.getState().account.member));
+  const [name, act] = world.random.pick(world.solo ? SOLO : FAMILY);
+  const line = world.log.push(`${phone.name}: ${name}`) - 1;
+  world.time += 1000;
+
+  const outcome = await Promise.resolve()
+    .then(() => act(world, phone))
+    .catch((error) => (isExpected(error) ? `failed: ${error.reason ?? 'crash'}` : Promise.reject(error)));
+  for (const other of world.phones) if (other.dead) await other.reboot();
+  observe(world);
+
+  if (outcome === undefined || outcome === null) return void world.log.splice(line, 1);
+  world.log[line] += ` ${outcome}`;
+
+  return tally(world.actions, name);
+};
+
+// Gives the counts of actions and faults, and on a failure the `error` and the `log` of steps.
+const runSeed = async (seed, { databaseUrl } = {}) => {
+  const world = await createWorld(seed, databaseUrl);
+  const { actions, faults, log } = world;
+
+  try {
+    world.faulty = true;
+    for (let steps = 0; steps < STEPS; ) if (await takeStep(world)) steps += 1;
+    await judge(world, () => observe(world));
+
+    return { actions, faults };
+  } catch (error) {
+    return { actions, error, faults, log };
+  } finally {
+    await Promise.all(world.phones.map((phone) => phone.close()));
+    await world.server.close();
+  }
+};
+
+export { runSeed };
