@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import StyleSheet from 'react-native-extended-stylesheet';
 
 const style = StyleSheet.create({
@@ -13,7 +14,11 @@ const style = StyleSheet.create({
     width: '100%',
   },
   mono: { fontFamily: '$fontMono' },
-  multiline: { minHeight: '$fontSizeBody * 5.5', textAlignVertical: 'top' },
+  multiline: {
+    minHeight: '$fontSizeBody * 5.5',
+    textAlignVertical: 'top',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
 });
 
 export { style };

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import React, { createContext, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import StyleSheet from 'react-native-extended-stylesheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,11 +20,16 @@ const ToastContext = createContext();
 
 const ToastProvider = ({ children }) => {
   useTheme();
-  const { top } = useSafeAreaInsets();
+  const { bottom, top } = useSafeAreaInsets();
   const [toast, setToast] = useState();
 
   const show = useCallback((text, { action, error, undo } = {}) => {
-    setToast({ action: undo ? { text: TEXT.common.undo, onPress: undo } : action, error, text });
+    setToast({
+      action: undo ? { text: TEXT.common.undo, onPress: undo } : action,
+      error,
+      text,
+      typing: Platform.OS !== 'web' && Keyboard.isVisible(),
+    });
     AccessibilityInfo.announceForAccessibility(text);
   }, []);
 
@@ -40,8 +45,10 @@ const ToastProvider = ({ children }) => {
     toast.action.onPress();
   };
 
-  // It sits under the header, where no keyboard hides it, and only its button takes touches.
-  const place = { top: top + StyleSheet.value('$headerHeight') };
+  // It keeps clear of the tab bar, a screen's main button and the keyboard, and only its own button takes touches.
+  const place = toast?.typing
+    ? { top: top + StyleSheet.value('$headerHeight') }
+    : { bottom: bottom + StyleSheet.value('$headerHeight + $spaceXL') };
 
   return (
     <ToastContext value={show}>

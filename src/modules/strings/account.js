@@ -64,7 +64,7 @@ const account = {
     join: 'Join a household',
     joinCaption: 'Enter the invite code that an admin gave you.',
     signOut: 'Sign out',
-    text: 'Start your family’s vault, or join the one that it has.',
+    text: 'Start a vault for your family, or join an existing one.',
     title: (name) => (name ? `Hello, ${name}` : 'Hello'),
   },
 

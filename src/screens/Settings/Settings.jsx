@@ -1,3 +1,4 @@
+import PropTypes from 'prop-types';
 import React from 'react';
 import { useSelector } from 'react-redux';
 
@@ -12,19 +13,20 @@ import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectAccount, selectHousehold } from '../../store';
 
-const { settings } = TEXT.account;
+const { settings, signIn } = TEXT.account;
 
-const Settings = () => {
-  const { email, name } = useSelector(selectAccount);
+const Settings = ({ navigation }) => {
+  const { email, name, signedIn } = useSelector(selectAccount);
   const household = useSelector(selectHousehold);
 
   return (
     <Screen title={settings.title}>
       <Row
         caption={email ?? settings.deviceOnly}
-        detail={TEXT.common.roles[household?.role]}
+        detail={signedIn ? TEXT.common.roles[household?.role] : signIn.title}
         glyph={GLYPH.member}
         title={name}
+        onPress={signedIn ? undefined : () => navigation.navigate('signIn')}
       />
       <SyncSettings />
       <LockSettings />
@@ -38,5 +40,7 @@ const Settings = () => {
     </Screen>
   );
 };
+
+Settings.propTypes = { navigation: PropTypes.object.isRequired };
 
 export { Settings };

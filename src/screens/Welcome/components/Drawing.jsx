@@ -14,7 +14,7 @@ const Drawing = () => {
       <Svg height="100%" preserveAspectRatio="xMinYMax meet" viewBox="0 0 320 240" width="100%">
         <Circle cx={222} cy={78} fill={accent} r={58} />
         <G fill="none" stroke={ink} strokeLinecap="round" strokeLinejoin="round" strokeWidth={4}>
-          <Path d="M58 84V50h22v16" fill={base} />
+          <Path d="M58 96V50h22v30" fill={base} />
           <Path d="M68 38c-10-10 8-14 0-26" />
           <Path d="M36 122v112h176V122l-88-72Z" fill={base} />
           <Path d="M14 130 124 36l110 94h-26l-84-70-84 70Z" fill={ink} />
