@@ -23,6 +23,9 @@ const writeServiceWorker = async (folder) => {
     ignoreURLParametersMatching: [/./],
     inlineWorkboxRuntime: true,
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    // A link into the app, such as an invite, names a screen and not a file.
+    navigateFallback: '/index.html',
+    navigateFallbackAllowlist: [/^\/(?!health)[a-z]+(\?|$)/],
     sourcemap: false,
     swDest: join(folder, 'sw.js'),
   });
@@ -46,4 +49,4 @@ const makeInstallable = async (folder) => {
   await Promise.all(compressible.map(compress));
 };
 
-export { makeInstallable };
+export { makeInstallable, writeServiceWorker };
