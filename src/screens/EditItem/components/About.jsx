@@ -11,7 +11,7 @@ import { style } from '../EditItem.style';
 const FEW_NAMES = 6;
 
 // Offering the names in use keeps one person on one emergency card.
-const About = ({ error, value, onChange }) => {
+const About = ({ value, onChange, ...others }) => {
   const subjects = useSelector(selectSubjects);
   const typed = fold(value);
   const names = subjects.filter((name) => name !== value && fold(name).startsWith(typed)).slice(0, FEW_NAMES);
@@ -20,7 +20,7 @@ const About = ({ error, value, onChange }) => {
     <View>
       <Field
         autoCapitalize="words"
-        error={error}
+        {...others}
         label={TEXT.vault.form.aboutLabel}
         placeholder={TEXT.vault.form.aboutHint}
         value={value}
@@ -39,6 +39,6 @@ const About = ({ error, value, onChange }) => {
   );
 };
 
-About.propTypes = { error: PropTypes.string, value: PropTypes.string.isRequired, onChange: PropTypes.func.isRequired };
+About.propTypes = { value: PropTypes.string.isRequired, onChange: PropTypes.func.isRequired };
 
 export { About };

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import React, { useCallback, useRef } from 'react';
+import React, { useCallback, useState } from 'react';
 
 import { About } from './About';
 import { Audience } from './Audience';
@@ -15,8 +15,9 @@ import { useSave } from '../modules/useSave';
 
 const ItemForm = ({ opened }) => {
   const state = useDraft(opened);
-  const { failure, problems, save } = useSave(state);
-  const inputs = useRef(new Map());
+  // The text inputs, by the place that a problem names.
+  const [inputs] = useState(() => new Map());
+  const { failure, problems, save } = useSave(state, (place) => inputs.get(place)?.focus());
 
   const { draft, setDraft } = state;
   const { category, files, form, id, isNew } = draft;
@@ -25,7 +26,10 @@ const ItemForm = ({ opened }) => {
 
   const update = useCallback((change) => setDraft((old) => ({ ...old, form: change(old.form) })), [setDraft]);
   const setter = (name) => (value) => update((old) => ({ ...old, [name]: value }));
-  const about = <About error={problems.about} value={form.about} onChange={setter('about')} />;
+  const register = (place) => (input) => {
+    inputs.set(place, input);
+  };
+  const about = <About error={problems.about} ref={register('about')} value={form.about} onChange={setter('about')} />;
 
   return (
     <Screen
@@ -51,9 +55,10 @@ const ItemForm = ({ opened }) => {
           error={problems.title}
           label={words.title}
           placeholder={words.example(template.example)}
+          ref={register('title')}
           value={form.title}
           onChange={setter('title')}
-          onSubmit={() => inputs.current.get(form.fields[0]?.key)?.focus()}
+          onSubmit={() => inputs.get(`field:${form.fields[0]?.key}`)?.focus()}
         />
         {template.personal && about}
         {form.fields.map((field, index) => (
@@ -61,7 +66,7 @@ const ItemForm = ({ opened }) => {
             error={problems[`field:${field.key}`]}
             field={field}
             first={index === 0}
-            inputs={inputs.current}
+            inputs={inputs}
             key={field.key}
             next={form.fields[index + 1]?.key}
             template={form.template}
@@ -75,6 +80,7 @@ const ItemForm = ({ opened }) => {
           error={problems.notes}
           label={TEXT.vault.notes}
           multiline
+          ref={register('notes')}
           value={form.notes}
           onChange={setter('notes')}
         />

@@ -15,14 +15,14 @@ const TextEditor = ({ field, inputs, next, ...others }) => {
     <Field
       {...others}
       {...(keyboard && { keyboardType: keyboard })}
-      {...(oneLine && next && { enterKeyHint: 'next', onSubmit: () => inputs.get(next)?.focus() })}
+      {...(oneLine && next && { enterKeyHint: 'next', onSubmit: () => inputs.get(`field:${next}`)?.focus() })}
       exact={exact || field.secret}
       hint={TEXT.vault.field.spaces[edgeSpaces(field)]}
       mono={Boolean(generates)}
       multiline={!oneLine}
       placeholder={TEXT.vault.form.lines[field.kind]}
       ref={(input) => {
-        inputs.set(field.key, input);
+        inputs.set(`field:${field.key}`, input);
       }}
       value={field.value}
     />

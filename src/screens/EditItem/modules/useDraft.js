@@ -28,7 +28,7 @@ const useDraft = (opened) => {
       (dirty ? keepDraft(draft) : dropDraft(draft.id)).catch(() => toast(TEXT.vault.form.draftFailed, { error: true }));
     };
 
-    if (covered) return store();
+    if (covered || !dirty) return store();
 
     const timer = setTimeout(store, PAUSE_MS);
 

@@ -8,7 +8,7 @@ import { TEXT } from '../../../modules/strings';
 import { vault } from '../../../store';
 
 // Problems show from the first try at saving, and go as they are put right.
-const useSave = ({ close, data, dirty, draft: { base, category, files, id, isNew }, edited }) => {
+const useSave = ({ close, data, dirty, draft: { base, category, files, id, isNew }, edited }, onProblem) => {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const toast = useToast();
@@ -21,7 +21,8 @@ const useSave = ({ close, data, dirty, draft: { base, category, files, id, isNew
   const save = async () => {
     setTried(true);
     setFailure(undefined);
-    if (Object.keys(itemProblems(data)).length) return;
+    const places = Object.keys(itemProblems(data));
+    if (places.length) return onProblem(places.includes('title') ? 'title' : places[0]);
 
     const change = isNew ? { type: 'create', kind: 'item' } : { type: 'edit', base };
     const changes = [

@@ -1,0 +1,130 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+import { Linking, Platform } from 'react-native';
+
+import { synced } from '../../../../test/household';
+import { phone, setAppState } from '../../../../test/phone';
+import { renderApp } from '../../../../test/renderApp';
+import { vault } from '../../../store';
+import { listDrafts } from '../../../store/drafts';
+
+const SECRET = 'a"b\'c--d...';
+const WIFI = { pinned: true, template: 'wifi', title: 'Home Wi-Fi', values: { network: 'Maple', password: SECRET } };
+
+const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+const input = (label) => screen.findByLabelText(label);
+const type = async (label, text) => fireEvent.changeText(await input(label), text);
+const everythingDrawn = () =>
+  JSON.stringify(screen.toJSON(), (key, value) =>
+    key === 'props' ? Object.values(value).filter((prop) => typeof prop === 'string') : value,
+  );
+const isDrawn = (text) => everythingDrawn().includes(JSON.stringify(text).slice(1, -1));
+
+test('V8: a secret is masked until tapped and again on return; V1: an edit keeps its bytes', async () => {
+  const { ids } = await renderApp({ items: [WIFI] });
+
+  await press('Copy Password of Home Wi-Fi');
+  await waitFor(async () => expect(await getStringAsync()).toBe(SECRET));
+
+  await press(/^Home Wi-Fi/);
+  await screen.findByRole('button', { name: 'Show Password' });
+  expect(isDrawn(SECRET)).toBe(false);
+
+  await press('Show Password');
+  await screen.findByText(SECRET);
+  await act(() => setAppState('background'));
+  await act(() => setAppState('active'));
+  expect(isDrawn(SECRET)).toBe(false);
+
+  await press('Edit');
+  await type('Title', 'Upstairs');
+  expect(isDrawn(SECRET)).toBe(false);
+  await press('Show Password');
+  expect((await input('Password')).props).toMatchObject({
+    autoCapitalize: 'none',
+    autoComplete: 'off',
+    autoCorrect: false,
+    keyboardType: Platform.select({ android: 'visible-password', ios: 'ascii-capable' }),
+    spellCheck: false,
+    value: SECRET,
+  });
+
+  await press('Save');
+  await screen.findByRole('heading', { name: 'Upstairs' });
+  expect(vault.getRecords()[ids[0]].data.fields[1].value).toBe(SECRET);
+});
+
+test('fields have their keyboards and open other apps, and a failed save loses nothing', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await renderApp();
+
+  await press('Add your first item');
+  await press('Contact');
+  await press('More fields');
+  await type('Title', 'Plumber');
+  await type('Phone', '555-0100 ext. 4');
+  await type('Email', 'pat@example.org');
+  await type('Address', '1 Elm St');
+  expect((await input('Phone')).props.keyboardType).toBe('phone-pad');
+  expect((await input('Email')).props.keyboardType).toBe('email-address');
+
+  // Leaving the app stores the draft at once, since the system may then kill it.
+  await act(() => setAppState('background'));
+  expect(await listDrafts()).toMatchObject([{ form: { title: 'Plumber' } }]);
+  await act(() => setAppState('active'));
+
+  phone.diskFull = true;
+  await press('Save');
+  await screen.findByText(/^Not saved\. This device is out of space/);
+  phone.diskFull = false;
+  await press('Save');
+
+  await press('Call 555-0100 ext. 4');
+  await press('Write to pat@example.org');
+  await press('Open 1 Elm St in maps');
+  expect(openURL.mock.calls.flat()).toEqual([
+    'tel:5550100,4',
+    'mailto:pat@example.org',
+    Platform.select({ android: 'geo:0,0?q=1%20Elm%20St', ios: 'https://maps.apple.com/?q=1%20Elm%20St' }),
+  ]);
+  expect(await listDrafts()).toEqual([]);
+});
+
+test('a teen reads and copies, is offered no change, and finds nothing that is closed to them', async () => {
+  const { admin } = await renderApp({ items: [WIFI, { template: 'bank', title: 'Savings' }], role: 'teen' });
+  await synced(admin);
+
+  await screen.findByRole('button', { name: /^Home & Utilities/ });
+  expect(screen.queryByText('Financial & Legal')).toBeNull();
+  expect(screen.queryByLabelText('Add item')).toBeNull();
+
+  await type('Search', 'savings');
+  await screen.findByText('Nothing found');
+  await type('Search', '');
+
+  await press(/^Home & Utilities/);
+  await screen.findByRole('heading', { name: 'Home & Utilities' });
+  expect(screen.queryByLabelText('Add item')).toBeNull();
+
+  await press(/^Home Wi-Fi/);
+  await screen.findByRole('button', { name: 'Copy Password' });
+  expect(screen.queryByRole('button', { name: /^(Edit|Unpin|More)$/ })).toBeNull();
+});
+
+test('with no server, what has lain in the trash for 30 days goes only after a question', async () => {
+  const { ids } = await renderApp({ items: [WIFI], prepare: ({ ids: [id] }) => vault.apply([{ id, type: 'trash' }]) });
+  const now = Date.now.bind(Date);
+  const later = jest.spyOn(Date, 'now').mockImplementation(() => now() + 31 * 24 * 60 * 60 * 1000);
+
+  await press('Settings');
+  await press(/^Trash/);
+  await screen.findByText('1 thing has been here for over 30 days.');
+  await press('Delete for good');
+  await screen.findByText('This cannot be undone.');
+  expect(vault.getRecords()[ids[0]].state).toBe('trashed');
+
+  await press('Delete for good');
+  await screen.findByText('The trash is empty');
+  expect(vault.getRecords()[ids[0]]).toBeUndefined();
+  later.mockRestore();
+});
