@@ -58,6 +58,14 @@ const dropIfDamaged = async (vault, name) => {
   return damaged;
 };
 
+// Forgets a file that has vanished from the disk, so that it is fetched again, and gives true if it did.
+const forgetIfLost = async (vault, name) => {
+  const lost = !(await vault.ports.files.list()).includes(name);
+  if (lost) vault.files.delete(name);
+
+  return lost;
+};
+
 // Every file that a row, a waiting step or a draft names.
 const namedFiles = (vault) => {
   const names = new Set(vault.meta.staged);
@@ -82,4 +90,4 @@ const sweepFiles = (vault) =>
     vault.status.sweepDue = false;
   });
 
-export { dropIfDamaged, keepSealedFile, namedFiles, openFile, stageFile, sweepFiles, unstageFile };
+export { dropIfDamaged, forgetIfLost, keepSealedFile, namedFiles, openFile, stageFile, sweepFiles, unstageFile };
