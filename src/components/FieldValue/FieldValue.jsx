@@ -8,14 +8,22 @@ import { style } from './FieldValue.style';
 import { Text } from '../Text';
 import { View } from '../View';
 
-// One field as it is read: masked if secret, with what can be done with it. `compact` leaves out copying.
+const DANGERS = ['allergies', 'substance', 'warning'];
+const FOREMOST = ['allergies', 'blood', 'substance', 'where'];
+
+// One field as it is read: masked if secret, with what can be done with it. `compact` is for an emergency: it leaves
+// out copying, and enlarges what is needed first.
 const FieldValue = ({ compact, field }) => (
   <View row style={style.field}>
     <View flex>
-      <Text bold caption error={field.key === 'warning'} muted>
+      <Text bold caption error={DANGERS.includes(field.key)} muted>
         {field.label}
       </Text>
-      {field.secret ? <Secret field={field} /> : <Value field={field} />}
+      {field.secret ? (
+        <Secret field={field} />
+      ) : (
+        <Value field={field} large={compact && FOREMOST.includes(field.key)} />
+      )}
     </View>
     <Actions compact={compact} field={field} />
   </View>

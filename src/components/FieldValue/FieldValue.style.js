@@ -11,7 +11,7 @@ const style = StyleSheet.create({
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: '$spaceXS', justifyContent: 'center' },
   character: { fontSize: '$fontSizeTitle * 1.6', lineHeight: '$fontSizeTitle * 2' },
   digit: { backgroundColor: '$colorAccent' },
-  field: { gap: '$spaceXS', paddingVertical: '$spaceS + $spaceXXS' },
+  field: { alignItems: 'flex-start', gap: '$spaceXS', paddingVertical: '$spaceS + $spaceXXS' },
   line: { alignItems: 'flex-start', flexDirection: 'row', gap: '$spaceS' },
   lines: { gap: '$spaceXS', paddingTop: '$spaceXXS' },
   marker: { minWidth: '$fontSizeBody' },

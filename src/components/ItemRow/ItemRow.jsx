@@ -12,7 +12,7 @@ import { useCopy, useOpenLink } from '../itemHooks';
 import { Row } from '../Row';
 import { View } from '../View';
 
-// An item in a list, with the one thing that is most often wanted from it: its secret, or else a call.
+// An item in a list, with the one thing that is most often wanted from it: its secret, or a call to a contact.
 const ItemRow = memo(function ItemRow({ item, ...others }) {
   const navigation = useNavigation();
   const copy = useCopy();
@@ -20,7 +20,7 @@ const ItemRow = memo(function ItemRow({ item, ...others }) {
 
   const title = titleOf(item);
   const secret = mainSecret(item.data);
-  const phone = item.data?.fields.find(({ kind }) => kind === 'phone');
+  const phone = item.data?.type === 'contact' && item.data.fields.find(({ kind }) => kind === 'phone');
   const call = !secret && phone && linkOf(phone, Platform.OS);
 
   return (

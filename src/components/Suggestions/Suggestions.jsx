@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import React from 'react';
 
-import { templateOf } from '../../modules/items';
+import { glyphOf, newForm } from '../../modules/items';
 import { TEXT } from '../../modules/strings';
 import { useAddItem } from '../itemHooks';
 import { Row } from '../Row';
@@ -14,9 +14,9 @@ const Suggestions = ({ category, suggestions, title }) => {
 
   return (
     <Section title={title}>
-      {suggestions.map(({ id, template, title: suggested }) => (
+      {suggestions.map(({ id, template, title: suggested, values }) => (
         <Row
-          glyph={templateOf(template).glyph}
+          glyph={glyphOf({ data: newForm({ template, values }) })}
           key={id}
           label={TEXT.vault.category.addSuggested(suggested)}
           detail={TEXT.common.add}

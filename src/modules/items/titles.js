@@ -1,4 +1,4 @@
-import { displayValue, kindOf } from './fields.js';
+import { kindOf, openValue } from './fields.js';
 import { GLYPH } from '../icons.js';
 import { memoByIdentity } from '../memoByIdentity.js';
 import { templateOf } from './templates/index.js';
@@ -13,14 +13,20 @@ const titleOf = ({ conflictOf, data, locked }) => {
   return conflictOf ? TEXT.vault.conflictCopy(title) : title;
 };
 
-const glyphOf = ({ data }) => (data ? templateOf(data.template).glyph : GLYPH.lock);
+const glyphOf = ({ data }) => {
+  if (!data) return GLYPH.lock;
+
+  const { glyph, glyphs } = templateOf(data.template);
+
+  return glyphs?.get(openValue(data, 'utility')) ?? glyph;
+};
 
 // The second line of a row: who it is about, and the first thing in it that is no secret.
 const summaryOf = ({ data }) => {
   if (!data) return '';
 
   const first = data.fields.find((field) => !field.secret && field.kind !== 'choice' && !kindOf(field).calendar);
-  const detail = first ? displayValue(first).slice(0, 120).split('\n')[0] : templateOf(data.template).name;
+  const detail = first ? first.value.slice(0, 120).split('\n')[0] : templateOf(data.template).name;
 
   return [data.about, detail].filter(Boolean).join(' · ');
 };

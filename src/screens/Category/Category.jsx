@@ -46,6 +46,7 @@ const Category = ({ route }) => {
           {canEdit && <Suggestions category={id} suggestions={suggestionsFor(category.kind)} title={words.usual} />}
         </>
       }
+      maxToRenderPerBatch={6}
       renderItem={renderItem}
       subtitle={items.length ? TEXT.vault.items(items.length) : undefined}
       title={TEXT.common.categoryName(category)}

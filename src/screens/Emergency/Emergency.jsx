@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import React, { useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Entry } from './components/Entry';
@@ -45,13 +46,18 @@ const Emergency = ({ navigation }) => {
         <Banner glyph={GLYPH.offline} text={words.lastSync(formatDay(toDay(lastSyncAt)))} />
       )}
       {groups.length > 1 && (
-        <Choice
-          hideLabel
-          label={words.show}
-          options={[{ text: words.all, value: ALL }, ...groups.map(({ key, title }) => ({ text: title, value: key }))]}
-          value={only ? chosen : ALL}
-          onChange={setChosen}
-        />
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <Choice
+            hideLabel
+            label={words.show}
+            options={[
+              { text: words.all, value: ALL },
+              ...groups.map(({ key, title }) => ({ text: title, value: key })),
+            ]}
+            value={only ? chosen : ALL}
+            onChange={setChosen}
+          />
+        </ScrollView>
       )}
     </ListScreen>
   );

@@ -42,8 +42,11 @@ const Home = ({ navigation }) => {
       after={found ? null : <Overview />}
       data={found?.items ?? (allPinned ? pinned : pinned.slice(0, FEW_PINNED))}
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+      maxToRenderPerBatch={5}
       renderItem={({ item }) => (found ? <Result item={item} terms={found.terms} /> : <ItemRow item={item} />)}
       title={household?.name ?? home.tab}
+      // Each keystroke draws every mounted result again, so few are kept beyond the screen.
+      windowSize={3}
     >
       <SearchBox label={search.label} value={query} onChange={setQuery} onFocus={prepare} />
       {found ? <SearchSummary found={found} /> : <Shortcuts />}

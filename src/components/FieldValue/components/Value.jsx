@@ -7,9 +7,9 @@ import { Text } from '../../Text';
 import { View } from '../../View';
 import { style } from '../FieldValue.style';
 
-const Value = ({ field }) => {
+const Value = ({ field, large }) => {
   const { generates, lines } = kindOf(field);
-  const mono = Boolean(generates) || (field.secret && field.kind !== 'text');
+  const mono = Boolean(generates) || field.secret;
   const spaces = edgeSpaces(field);
 
   return (
@@ -21,12 +21,14 @@ const Value = ({ field }) => {
               {field.kind === 'steps' ? `${index + 1}.` : '•'}
             </Text>
             <View flex>
-              <Text mono={mono}>{line}</Text>
+              <Text bold={large} mono={mono}>
+                {line}
+              </Text>
             </View>
           </View>
         ))
       ) : (
-        <Text mono={mono} subtitle={field.secret}>
+        <Text mono={mono} subtitle={field.secret || (large && !mono)}>
           {displayValue(field)}
         </Text>
       )}
@@ -39,6 +41,6 @@ const Value = ({ field }) => {
   );
 };
 
-Value.propTypes = { field: PropTypes.object.isRequired };
+Value.propTypes = { field: PropTypes.object.isRequired, large: PropTypes.bool };
 
 export { Value };

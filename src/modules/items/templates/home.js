@@ -28,6 +28,11 @@ const home = [
     type: 'location',
     glyph: 'pipe-valve',
     categories: ['home_utilities'],
+    glyphs: new Map([
+      ['Electricity', 'flash'],
+      ['Gas', 'fire'],
+      ['Water', 'water'],
+    ]),
     example: 'Water shutoff',
     words: 'shut turn off cutoff valve mains emergency',
     related: {
@@ -37,14 +42,14 @@ const home = [
     },
     invitesPhoto: true,
     fields: [
-      choice('utility', 'Utility', ['Water', 'Gas', 'Electricity', 'Heating']),
+      choice('utility', 'Utility', ['Water', 'Gas', 'Electricity']),
       field('where', 'Where it is', 'long'),
       field('turn', 'Which way to turn'),
     ],
     more: [
       field('tool', 'Tool, and where it is'),
-      field('steps', 'Steps', 'steps'),
       field('warning', 'Warning', 'long'),
+      field('steps', 'Steps', 'steps'),
       field('phone', 'Emergency phone', 'phone'),
     ],
   },

@@ -12,11 +12,13 @@ import { style } from '../Emergency.style';
 // These only sort an item onto this screen, or stand under its title.
 const isShown = ({ key, secret }) => secret || !['emergency', 'relation', 'utility'].includes(key);
 
-const Entry = memo(function Entry({ closes, item, opens }) {
+const Entry = memo(function Entry({ closes, item, opens, person }) {
   useTheme();
   const navigation = useNavigation();
   const { data, id } = item;
-  const caption = [openValue(data, 'utility'), openValue(data, 'relation'), data.about].filter(Boolean).join(' · ');
+  const caption = [openValue(data, 'utility'), openValue(data, 'relation'), data.about !== person && data.about]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <View style={[style.entry, opens ? style.opens : style.follows, closes && style.closes]}>
@@ -33,6 +35,11 @@ const Entry = memo(function Entry({ closes, item, opens }) {
   );
 });
 
-Entry.propTypes = { closes: PropTypes.bool, item: PropTypes.object.isRequired, opens: PropTypes.bool };
+Entry.propTypes = {
+  closes: PropTypes.bool,
+  item: PropTypes.object.isRequired,
+  opens: PropTypes.bool,
+  person: PropTypes.string,
+};
 
 export { Entry };

@@ -7,6 +7,7 @@ const group = (key, title, items, joined) => ({
     id: item.id,
     item,
     opens: !joined || index === 0,
+    person: joined && title,
   })),
   key,
   title,
