@@ -1,4 +1,4 @@
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, relative, sep } from 'node:path';
 
 import { expect, expectAccessible, installed, screenshot, signIn, synced, test } from './support/index.js';
@@ -128,4 +128,20 @@ test('a new version waits while the app is in use, and takes over at the next st
 
   await page.close();
   await standIn.close();
+});
+
+test('Home loads at most 500 KB of compressed JavaScript', async ({ openPhone, seed }, testInfo) => {
+  const page = await openPhone(await seed({ items: ITEMS }), { serviceWorkers: 'block' });
+  const paths = new Set();
+  page.on('request', (request) => paths.add(new URL(request.url()).pathname));
+
+  await page.reload();
+  await expect(page.getByText('Home Wi-Fi')).toBeVisible();
+
+  const scripts = [...paths].filter((path) => /\.m?js$/.test(path));
+  const bytes = scripts.reduce((sum, path) => sum + statSync(join(DIST, `${path}.br`)).size, 0);
+  testInfo.annotations.push({ type: 'bytes', description: `${bytes} in ${scripts.length} files` });
+
+  expect(scripts).toContainEqual(expect.stringContaining('/worker-'));
+  expect(bytes).toBeLessThanOrEqual(500_000);
 });

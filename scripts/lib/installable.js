@@ -9,7 +9,7 @@ import { filesUnder } from './filesUnder.js';
 import { inRoot, stop } from './shell.js';
 
 const COMPRESSIBLE = /\.(css|html|js|mjs|ttf|wasm)$/;
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+const FIRST_SCREEN = /(AppEntry|__common|worker)-[0-9a-f]+\.js$/;
 
 // Everything is cached at install, on-demand chunks too: nobody can know what they will need once the network is gone.
 const writeServiceWorker = async (folder) => {
@@ -35,9 +35,11 @@ const writeServiceWorker = async (folder) => {
 
 const compress = async (file) => {
   const bytes = await readFile(file);
+  // Brotli's best is a tenth smaller and ten times slower.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: FIRST_SCREEN.test(file) ? 11 : 8 };
 
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
 };
 
 const makeInstallable = async (folder) => {
