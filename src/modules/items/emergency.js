@@ -27,19 +27,22 @@ const peopleOf = (items) => {
     const about = item.data.about?.trim() ?? '';
 
     if (about) cardFor(about.normalize('NFC').toLowerCase(), about).items.push(item);
-    else if (item.data.template === 'medical') cardFor(item.id, item.data.title).items.push(item);
+    else if (item.data.template === 'medical')
+      cardFor(`${fold(item.data.title)} ${item.id}`, item.data.title).items.push(item);
     else if (!isCover(item)) cardFor('', '').items.push(item);
   }
 
+  const names = [...cards.values()].filter(({ name }) => name).map((card) => ({ card, words: spaced(card.name) }));
+
   for (const cover of items.filter(isCover)) {
     const covered = spaced(openValue(cover.data, 'covered'));
-    const named = [...cards.values()].filter(({ name }) => name && covered.includes(spaced(name)));
+    const named = names.filter(({ words }) => covered.includes(words)).map(({ card }) => card);
 
     named.filter((card) => !card.items.includes(cover)).forEach((card) => card.items.push(cover));
     if (!named.length && !cover.data.about?.trim()) cardFor('', '').items.push(cover);
   }
 
-  return [...cards.values()].sort((a, b) => !a.name - !b.name || a.name.localeCompare(b.name));
+  return [...cards.values()].sort((a, b) => !a.name - !b.name || Number(a.key > b.key) - Number(a.key < b.key));
 };
 
 // `items` are the live items that this member sees. The card with an empty name holds what names nobody.

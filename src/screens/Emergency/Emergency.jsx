@@ -15,6 +15,7 @@ import { selectSync } from '../../store';
 import { selectEmergency } from '../../store/items';
 
 const ALL = 'all';
+const MAX_FILTERS = 20;
 
 const renderItem = ({ item }) => <Entry {...item} />;
 
@@ -37,7 +38,8 @@ const Emergency = ({ navigation }) => {
       ]}
       after={only ? null : <Missing emergency={emergency} />}
       empty={<Empty glyph={GLYPH.emergency} text={words.emptyText} title={words.empty} />}
-      initialNumToRender={8}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
       renderItem={renderItem}
       sections={only ? [only] : groups}
       title={words.title}
@@ -52,7 +54,7 @@ const Emergency = ({ navigation }) => {
             label={words.show}
             options={[
               { text: words.all, value: ALL },
-              ...groups.map(({ key, title }) => ({ text: title, value: key })),
+              ...groups.slice(0, MAX_FILTERS).map(({ key, title }) => ({ text: title, value: key })),
             ]}
             value={only ? chosen : ALL}
             onChange={setChosen}
