@@ -13,6 +13,11 @@ const fill = async (page, values) => {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
 };
 
+const choose = async (page, label, option) => {
+  await button(page, new RegExp(`^${label}`)).click();
+  await button(page, option).click();
+};
+
 const inspect = async (page, name) => {
   await expectAccessible(page);
   await screenshot(page, `plans-${name}`);
@@ -21,7 +26,7 @@ const inspect = async (page, name) => {
 const liveRecords = (vault, kind) =>
   Object.values(vault.getRecords()).filter((record) => record.kind === kind && record.state === 'live');
 
-test('acceptance 7 and 8: a payment keeps its day, is paid once, and is announced on Home', async ({
+test('acceptance 7, acceptance 8: a payment keeps its day, is paid once, and is announced on Home', async ({
   openPhone,
   seed,
 }) => {
@@ -40,7 +45,7 @@ test('acceptance 7 and 8: a payment keeps its day, is paid once, and is announce
 
   await button(page, 'New payment').click();
   await fill(page, { Amount: '1,432.10', Payee: 'Home loan', 'Next due': '2099-01-31' });
-  await page.getByRole('radio', { name: 'Mortgage' }).click();
+  await choose(page, 'Kind', 'Mortgage');
   await button(page, 'Save').click();
   await expect(page.getByText('no thousands separator')).toBeVisible();
   await inspect(page, 'payment-form');
@@ -76,6 +81,7 @@ test('acceptance 7 and 8: a payment keeps its day, is paid once, and is announce
     .toMatchObject([{ nextDue: '2099-02-28', note: 'From the joint account' }]);
 
   await button(page, 'Mark paid').click();
+  await button(page, 'Mark it too').click();
   await expect(text(page, 'Mar 31, 2099')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(text(page, 'Feb 28, 2099')).toBeVisible();
@@ -126,7 +132,7 @@ test('acceptance 9, D4: a flight outside the trip is refused, and times stay as 
   });
   await button(page, 'Save').click();
   await button(page, 'Add to itinerary').click();
-  await page.getByRole('radio', { name: 'Lodging' }).click();
+  await choose(page, 'Type', 'Lodging');
   await fill(page, { Title: 'Flat by the river', Starts: '2027-06-05T15:00', Ends: '2027-06-07T11:00' });
   await button(page, 'Save').click();
 
@@ -141,6 +147,7 @@ test('acceptance 9, D4: a flight outside the trip is refused, and times stay as 
 
   await button(page, 'Edit').click();
   await fill(page, { 'End date': '2027-06-07' });
+  await choose(page, 'Category', 'Family Procedures');
   await button(page, 'Save').click();
   await expect(text(page, '1 entry is outside the trip’s dates')).toBeVisible();
   await inspect(page, 'trip');

@@ -6,14 +6,22 @@ import { Button } from '../Button';
 import { FormCard } from '../FormCard';
 import { Screen } from '../Screen';
 import { Select } from '../Select';
+import { Text } from '../Text';
 
 const PlanForm = ({ children, form, ...screen }) => (
   <Screen
     {...screen}
     footer={
-      <Button accent onPress={form.save}>
-        {TEXT.common.save}
-      </Button>
+      <>
+        {Object.keys(form.errors).length > 0 && (
+          <Text bold caption center error role="alert">
+            {TEXT.plans.notSaved}
+          </Text>
+        )}
+        <Button accent onPress={form.save}>
+          {TEXT.common.save}
+        </Button>
+      </>
     }
   >
     {children}

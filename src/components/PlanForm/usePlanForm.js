@@ -47,7 +47,7 @@ const usePlanForm = ({ blank, id, kind, parent, schemaFor, suggest = () => [], o
   const save = async () => {
     const { data } = check();
     setTried(true);
-    if (!data) return toast(TEXT.plans.notSaved, { error: true });
+    if (!data) return;
 
     const changes = changesFor(data);
     if (changes.length) {

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import React, { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Choice, DateField, Field, FormCard } from '../../components';
+import { DateField, Field, FormCard, Select } from '../../components';
 import { ConflictNotice } from '../../components/ConflictNotice';
 import { useDeletePlan } from '../../components/hooks/useDeletePlan';
 import { PlanForm, usePlanForm } from '../../components/PlanForm';
@@ -12,7 +12,11 @@ import { TEXT } from '../../modules/strings';
 import { ENTRY_TYPES } from '../../modules/trips';
 import { selectRecord } from '../../store';
 
-const TYPES = ENTRY_TYPES.map((value) => ({ text: TEXT.plans.entryTypes[value], value }));
+const TYPES = ENTRY_TYPES.map((value) => ({
+  glyph: GLYPH.entryType[value],
+  text: TEXT.plans.entryTypes[value],
+  value,
+}));
 
 const EditItinerary = ({ route }) => {
   const deletePlan = useDeletePlan();
@@ -45,7 +49,7 @@ const EditItinerary = ({ route }) => {
     >
       {form.opened && <ConflictNotice record={form.opened} />}
       <FormCard>
-        <Choice {...form.field('type')} label={TEXT.plans.type} options={TYPES} />
+        <Select {...form.field('type')} label={TEXT.plans.type} options={TYPES} />
         <Field {...form.field('title')} label={TEXT.plans.title} />
         <DateField {...form.field('startsAt')} time label={TEXT.plans.startsAt} />
         <DateField {...form.field('endsAt')} optional time label={TEXT.plans.endsAt} />

@@ -2,15 +2,16 @@ import PropTypes from 'prop-types';
 import React from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Choice, DateField, Field, FormCard } from '../../components';
+import { DateField, Field, FormCard, Select } from '../../components';
 import { PlanForm, usePlanForm } from '../../components/PlanForm';
+import { GLYPH } from '../../modules/icons';
 import { FREQUENCIES, PAYMENT_KINDS } from '../../modules/payments';
 import { paymentSchema } from '../../modules/planForms';
 import { TEXT } from '../../modules/strings';
 import { selectReadablePayments } from '../../store/plans';
 import { requestPermission } from '../../store/reminders';
 
-const KINDS = PAYMENT_KINDS.map((value) => ({ text: TEXT.plans.kinds[value], value }));
+const KINDS = PAYMENT_KINDS.map((value) => ({ glyph: GLYPH.paymentKind[value], text: TEXT.plans.kinds[value], value }));
 const REPEATS = FREQUENCIES.map((value) => ({ text: TEXT.plans.frequencies[value], value }));
 
 const BLANK = {
@@ -42,8 +43,8 @@ const EditPayment = ({ route }) => {
         <Field {...form.field('payee')} label={TEXT.plans.payee} />
         <Field {...form.field('amount')} inputMode="decimal" label={TEXT.plans.amount} />
         <Field {...form.field('currency')} exact autoCapitalize="characters" label={TEXT.plans.currency} />
-        <Choice {...form.field('kind')} label={TEXT.plans.kind} options={KINDS} />
-        <Choice {...form.field('frequency')} label={TEXT.plans.frequency} options={REPEATS} />
+        <Select {...form.field('kind')} label={TEXT.plans.kind} options={KINDS} />
+        <Select {...form.field('frequency')} label={TEXT.plans.frequency} options={REPEATS} />
         <DateField {...form.field('nextDue')} label={TEXT.plans.nextDue} />
         <Field {...form.field('remindDaysBefore')} inputMode="numeric" label={TEXT.plans.remindDays} />
         <Field {...form.field('note')} multiline label={TEXT.plans.note} />

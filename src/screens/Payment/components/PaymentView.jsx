@@ -2,11 +2,12 @@ import PropTypes from 'prop-types';
 import React from 'react';
 import { useSelector } from 'react-redux';
 
-import { Button, Card, FieldRow, FormCard, Screen, Text } from '../../../components';
+import { style } from './PaymentView.style';
+import { Button, Card, FieldRow, FormCard, Screen, Text, useConfirm } from '../../../components';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { useUndoable } from '../../../components/hooks/useUndoable';
 import { formatAmount } from '../../../modules/amounts';
-import { formatDay } from '../../../modules/days';
+import { formatDay, today } from '../../../modules/days';
 import { GLYPH } from '../../../modules/icons';
 import { markPaid, undoPaid } from '../../../modules/payments';
 import { TEXT } from '../../../modules/strings';
@@ -14,13 +15,21 @@ import { selectCategory } from '../../../store';
 
 const PaymentView = ({ header, mayEdit, record }) => {
   const category = useSelector((state) => selectCategory(state, record.category));
+  const confirm = useConfirm();
   const undoable = useUndoable();
   const { data } = record;
 
-  const handlePaid = () => {
+  const handlePaid = async () => {
+    // A double tap, or a second person a moment later, would otherwise skip a payment.
+    const again = {
+      action: TEXT.plans.paidAgainAction,
+      text: TEXT.plans.paidAgainText(formatDay(data.nextDue)),
+      title: TEXT.plans.paidAgain,
+    };
+    if (data.lastPaidAt === today() && !(await confirm(again))) return;
     const paid = markPaid(record);
 
-    return undoable({
+    await undoable({
       changes: [paid],
       message: TEXT.plans.paid(formatDay(paid.set.nextDue)),
       reverse: [undoPaid(paid, record)],
@@ -53,7 +62,9 @@ const PaymentView = ({ header, mayEdit, record }) => {
       <FormCard>
         {facts.map(([label, value]) => (
           <FieldRow key={label} label={label}>
-            <Text selectable>{value}</Text>
+            <Text selectable style={style.fact}>
+              {value}
+            </Text>
           </FieldRow>
         ))}
       </FormCard>
