@@ -1,12 +1,16 @@
 import { createAsyncThunk, createReducer } from '@reduxjs/toolkit';
 
 import { vault } from './engine';
+import { wipeTemporary } from '../services/temporary';
 
 const EXPLAINED = ['elsewhere', 'insecure'];
 
+// A crash can leave a readable copy in the cache. Failing to remove one must not keep the vault shut.
+const wipeLeftovers = () => Promise.allSettled([Promise.resolve().then(wipeTemporary)]);
+
 const openVault = createAsyncThunk('vault/open', async (_, { extra: { settingsLoaded } }) => {
   try {
-    await Promise.all([settingsLoaded(), vault.open()]);
+    await Promise.all([settingsLoaded(), vault.open(), wipeLeftovers()]);
 
     return 'open';
   } catch ({ reason }) {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File, Paths } from 'expo-file-system';
 
 import { synced, until } from '../../../test/household';
 import { nodeRequire } from '../../../test/outsideJest';
@@ -79,6 +80,15 @@ test('the store shows the engine’s own objects, and a list changes only when i
   expect(items.map(({ id }) => id)).toEqual([kept]);
   expect(select('selectChildren', kept).map(({ id }) => id)).toEqual([photo]);
   expect(select('selectTrashed').map(({ id }) => id)).toEqual([dropped]);
+});
+
+test('a start removes the readable copy that a crash left in the cache', async () => {
+  const copy = new File(Paths.cache, 'ImagePicker', 'passport.jpg');
+  copy.create({ intermediates: true });
+
+  await launch();
+
+  expect(copy.exists).toBe(false);
 });
 
 test('settings outlive a restart, and are all that AsyncStorage holds', async () => {
