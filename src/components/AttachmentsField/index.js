@@ -1,1 +1,2 @@
 export * from './AttachmentsField';
+export { attachmentChanges, unstageAll as discardAttachments } from '../../store/files';

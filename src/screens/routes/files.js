@@ -1,3 +1,3 @@
-const filesRoutes = [];
+const filesRoutes = [{ name: 'viewer', kind: 'screen', load: () => import('../Viewer').then(({ Viewer }) => Viewer) }];
 
 export { filesRoutes };

@@ -1,0 +1,5 @@
+import { pdfAsset } from './modules/pdfAsset';
+
+const pdfAssetUrl = async (name) => pdfAsset(name).uri;
+
+export { pdfAssetUrl };
