@@ -18,7 +18,7 @@ const spaced = (text) =>
     .split(/[\s,;.&/()、]+/)
     .join(' ')} `;
 
-// An item joins a card only by name: a guess could put one person's allergy on another's card.
+// A medical item joins a card only by name: a guess could put one person's allergy on another's card.
 const peopleOf = (items) => {
   const cards = new Map();
   const cardFor = (key, name) => cards.get(key) ?? cards.set(key, { items: [], key, name }).get(key);
@@ -34,13 +34,20 @@ const peopleOf = (items) => {
 
   const names = [...cards.values()].filter(({ name }) => name).map((card) => ({ card, words: spaced(card.name) }));
 
+  const unnamed = [];
+
   for (const cover of items.filter(isCover)) {
     const covered = spaced(openValue(cover.data, 'covered'));
     const named = names.filter(({ words }) => covered.includes(words)).map(({ card }) => card);
 
     named.filter((card) => !card.items.includes(cover)).forEach((card) => card.items.push(cover));
-    if (!named.length && !cover.data.about?.trim()) cardFor('', '').items.push(cover);
+    if (!named.length && !cover.data.about?.trim()) unnamed.push(cover);
   }
+
+  // The one plan that names nobody is the family's, and shows for everyone who has none of their own.
+  const uninsured = unnamed.length === 1 ? names.filter(({ card }) => !card.items.some(isCover)) : [];
+  uninsured.forEach(({ card }) => card.items.push(...unnamed));
+  if (unnamed.length && !uninsured.length) cardFor('', '').items.push(...unnamed);
 
   return [...cards.values()].sort((a, b) => !a.name - !b.name || Number(a.key > b.key) - Number(a.key < b.key));
 };

@@ -50,13 +50,18 @@ const newForm = ({ template, title, values = {} }) =>
     title,
   });
 
+// The main fields that were left empty come back, each before the field that follows it in the template.
 const formOf = (data) => {
   const form = withDefaults(data);
+  const order = templateFields(form.template).map(({ key }) => key);
+  const fields = [...form.fields];
 
-  return withFields(
-    form,
-    lacking(form, templateOf(form.template).fields).map((field) => blank(field)),
-  );
+  for (const field of lacking(form, templateOf(form.template).fields)) {
+    const later = fields.findIndex(({ key }) => order.indexOf(key) > order.indexOf(field.key));
+    fields.splice(later < 0 ? fields.length : later, 0, blank(field));
+  }
+
+  return { ...form, fields };
 };
 
 const moreFields = (form) => lacking(form, templateFields(form.template)).map((field) => blank(field));

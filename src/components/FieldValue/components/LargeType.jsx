@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import React from 'react';
 
 import { TEXT } from '../../../modules/strings';
+import { useTheme } from '../../../theme';
 import { SecretSheet } from '../../SecretSheet';
 import { Text } from '../../Text';
 import { View } from '../../View';
@@ -10,26 +11,30 @@ import { style } from '../FieldValue.style';
 const MAX_LARGE_CHARS = 200;
 
 // Digits take the accent, and characters that look alike are named, whatever the system's monospace makes of them.
-const LargeType = ({ field, onClose }) => (
-  <SecretSheet title={field.label} onClose={onClose}>
-    <View style={style.cells}>
-      {field.value.match(/[^]\p{M}*/gu).map((character, index) => {
-        const digit = /\d/.test(character);
+const LargeType = ({ field, onClose }) => {
+  useTheme();
 
-        return (
-          <View accessible key={index} style={[style.cell, digit && style.digit]}>
-            <Text mono onAccent={digit} style={style.character}>
-              {character.trim() || '␣'}
-            </Text>
-            <Text muted onAccent={digit} tiny>
-              {TEXT.vault.largeType.named[character] ?? ' '}
-            </Text>
-          </View>
-        );
-      })}
-    </View>
-  </SecretSheet>
-);
+  return (
+    <SecretSheet title={field.label} onClose={onClose}>
+      <View style={style.cells}>
+        {field.value.match(/[^]\p{M}*/gu).map((character, index) => {
+          const digit = /\d/.test(character);
+
+          return (
+            <View accessible key={index} style={[style.cell, digit && style.digit]}>
+              <Text mono onAccent={digit} style={style.character}>
+                {character.trim() || '␣'}
+              </Text>
+              <Text muted onAccent={digit} tiny>
+                {TEXT.vault.largeType.named[character] ?? ' '}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+    </SecretSheet>
+  );
+};
 
 LargeType.propTypes = { field: PropTypes.object.isRequired, onClose: PropTypes.func.isRequired };
 

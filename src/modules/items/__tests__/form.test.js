@@ -69,6 +69,12 @@ describe('the form', () => {
     expect(moreFields(withFields(form, moreFields(form)))).toEqual([]);
   });
 
+  test('a main field that was left empty comes back in its place', () => {
+    const saved = itemData(newForm({ template: 'login', values: { password: 'x', site: 'example.org' } }));
+
+    expect(labels(formOf(saved))).toEqual(['Site', 'Username', 'Password']);
+  });
+
   test('repeated and missing keys become unique', () => {
     const fields = ['a', 'a', undefined, 'own1'].map((key) => ({ key, label: 'Field', value: 'x' }));
 
@@ -133,7 +139,7 @@ test('any text comes back from the form, the envelope, the server and storage as
       await first.apply([{ type: 'trash', id }]);
 
       const { fields, ...others } = formOf(second.getRecords()[id].data);
-      expect([others, fields[0]]).toMatchObject([
+      expect([others, fields[1]]).toMatchObject([
         { about, notes, title },
         { label, value },
       ]);

@@ -145,6 +145,22 @@ test('Emergency gathers shutoffs, contacts, the plan, and one card for each pers
   ]);
 });
 
+test('the one health plan that names nobody shows for everyone who has none of their own', () => {
+  const cards = (...items) => emergencyOf(items, []).people.map((card) => [card.name, ...titles(card.items)]);
+  const ann = item('allergy', 'Nuts', {}, { about: 'Ann' });
+  const gran = item('healthInsurance', 'Senior', {}, { about: 'Gran' });
+  const family = item('healthInsurance', 'Family', { covered: 'All of us' });
+
+  expect(cards(ann, gran, family)).toEqual([
+    ['Ann', 'Nuts', 'Family'],
+    ['Gran', 'Senior'],
+  ]);
+  expect(cards(ann, family, item('healthInsurance', 'Other'))).toEqual([
+    ['Ann', 'Nuts'],
+    ['', 'Family', 'Other'],
+  ]);
+});
+
 test('who sees an item is told by name, or by role while nobody else has joined', () => {
   const household = { names: { a: 'Alex', b: 'Bo', c: 'Cy' } };
   const category = (...readers) => ({ access: { adult: 'edit', teen: 'none' }, readers });
