@@ -81,6 +81,7 @@ const files = {
   removed: 'Attachment moved to the trash',
   rename: 'Rename',
   size,
+  someRefused: (amount) => `${common.count(amount, 'file')} could not be attached. The reason is under the list.`,
   states: STATES,
   title: 'Attachments',
   transferNow: 'Use mobile data',

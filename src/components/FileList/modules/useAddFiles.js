@@ -56,8 +56,12 @@ const useAddFiles = (unsaved, onAdd) => {
     const overflow = sources.slice(room());
     const { added, refused } = await stage(sources.slice(0, room()));
 
-    setProblems([...refused, ...overflow.map(({ name }) => ({ text: words.noRoom, title: words.notAttached(name) }))]);
+    refused.push(...overflow.map(({ name }) => ({ text: words.noRoom, title: words.notAttached(name) })));
+    setProblems(refused);
     if (added.length === 0) return;
+
+    // The new rows can push the reasons off the screen.
+    if (refused.length > 0) toast(words.someRefused(refused.length), { error: true });
     if (latest.current) return latest.current(added);
 
     toast(words.interrupted, { error: true });

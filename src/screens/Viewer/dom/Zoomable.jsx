@@ -1,26 +1,12 @@
-import { usePinch } from '@use-gesture/react';
 import PropTypes from 'prop-types';
 import React, { useLayoutEffect, useRef } from 'react';
 
 import { style } from './dom.style';
+import { usePinch } from './usePinch';
+import { zoomAround } from './zoomAround';
 import { ZOOM } from '../Viewer.constants';
 
-// Resizes the content, and scrolls so that what was at `point`, or in the middle, stays there.
-const zoomAround = (scroller, zoom, point) => {
-  const frame = scroller.getBoundingClientRect();
-  const [x, y] = point ?? [frame.x + frame.width / 2, frame.y + frame.height / 2];
-  const before = scroller.firstChild.getBoundingClientRect();
-
-  scroller.style.setProperty('--zoom', zoom);
-
-  const after = scroller.firstChild.getBoundingClientRect();
-  scroller.scrollBy(
-    after.x + ((x - before.x) / before.width) * after.width - x,
-    after.y + ((y - before.y) / before.height) * after.height - y,
-  );
-};
-
-// Its children size themselves by the CSS variable --zoom. A pinch is drawn at once, and reported when it ends.
+// Its children size themselves by the CSS variable --zoom.
 const Zoomable = ({ children, label, zoom, onScroll, onZoom }) => {
   const scroller = useRef();
 
@@ -29,19 +15,7 @@ const Zoomable = ({ children, label, zoom, onScroll, onZoom }) => {
     else scroller.current.style.setProperty('--zoom', zoom);
   }, [zoom]);
 
-  usePinch(
-    ({ last, offset: [scale], origin }) => {
-      zoomAround(scroller.current, scale, origin);
-      if (last) onZoom(scale);
-    },
-    {
-      eventOptions: { passive: false },
-      from: () => [zoom, 0],
-      pointer: { touch: true },
-      scaleBounds: { max: ZOOM.max, min: ZOOM.min },
-      target: scroller,
-    },
-  );
+  usePinch(scroller, onZoom);
 
   const handleDoubleClick = ({ clientX, clientY }) => {
     const next = zoom > ZOOM.min ? ZOOM.min : ZOOM.tap;

@@ -1,6 +1,7 @@
 // Plain CSS: on a phone these parts run in a web view, away from the app's theme. Paper is white in both themes.
 const style = {
-  canvas: { display: 'block', height: '100%', inset: 0, position: 'absolute', width: '100%' },
+  // A touch that began on a canvas would be lost when a sharper one replaces it.
+  canvas: { height: '100%', inset: 0, pointerEvents: 'none', position: 'absolute', width: '100%' },
   page: (aspectRatio) => ({ aspectRatio, background: '#FFFFFF', position: 'relative' }),
   pages: { boxSizing: 'border-box', display: 'grid', gap: 8, padding: 4, width: 'calc(var(--zoom) * 100cqw)' },
   picture: (ratio) => ({
