@@ -15,7 +15,7 @@ const useSave = ({ close, data, dirty, draft: { base, category, files, id, isNew
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState();
   const release = useLeaveGuard(dirty, {
-    onDiscard: () => attempt(() => Promise.all([close(), files.length && discardAttachments(files)])),
+    onDiscard: () => attempt(() => Promise.all([close(), discardAttachments(files)])),
   });
 
   const save = async () => {
@@ -25,10 +25,7 @@ const useSave = ({ close, data, dirty, draft: { base, category, files, id, isNew
     if (places.length) return onProblem(places.includes('title') ? 'title' : places[0]);
 
     const change = isNew ? { type: 'create', kind: 'item' } : { type: 'edit', base };
-    const changes = [
-      ...(isNew || edited ? [{ ...change, category, data, id }] : []),
-      ...(files.length ? attachmentChanges(files, id) : []),
-    ];
+    const changes = [...(isNew || edited ? [{ ...change, category, data, id }] : []), ...attachmentChanges(files, id)];
     const { ok, value } = await attempt(() => vault.apply(changes), { onError: setFailure });
     if (!ok) return;
 
