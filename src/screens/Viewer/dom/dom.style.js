@@ -3,7 +3,7 @@ const style = {
   // A touch that began on a canvas would be lost when a sharper one replaces it.
   canvas: { height: '100%', inset: 0, pointerEvents: 'none', position: 'absolute', width: '100%' },
   page: (aspectRatio) => ({ aspectRatio, background: '#FFFFFF', position: 'relative' }),
-  pages: { boxSizing: 'border-box', display: 'grid', gap: 8, padding: 4, width: 'calc(var(--zoom) * 100cqw)' },
+  pages: { boxSizing: 'border-box', display: 'grid', gap: 8, padding: 8, width: 'calc(var(--zoom) * 100cqw)' },
   picture: (ratio) => ({
     background: '#FFFFFF',
     display: 'block',
@@ -18,7 +18,6 @@ const style = {
     overflowAnchor: 'none',
     overscrollBehavior: 'contain',
     position: 'absolute',
-    scrollbarGutter: 'stable',
     touchAction: 'pan-x pan-y',
     userSelect: 'none',
     WebkitTouchCallout: 'none',
