@@ -9,3 +9,4 @@ const options = ['--output-dir', '.expo/phone-bundles', ...(compiles ? [] : ['--
 
 console.log('Exporting the iOS and Android bundles.');
 if (!(await expo('export', '--platform', 'ios', '--platform', 'android', ...options))) stop('The export failed.');
+console.log('Both bundles are in .expo/phone-bundles.');

@@ -1,0 +1,15 @@
+import { addDevice } from '../../src/vault/testing/index.js';
+import { startSample } from '../demo/household.js';
+
+test('a new device finds the whole sample household on the demo’s server', async () => {
+  const { close, person } = await startSample();
+  const device = await addDevice(person.vault);
+  await close();
+
+  const { categories, members } = device.getState().household;
+  const items = Object.values(device.getRecords()).filter(({ kind }) => kind === 'item');
+
+  expect(items).toHaveLength(40);
+  expect(new Set(items.map(({ category }) => category))).toEqual(new Set(categories.map(({ id }) => id)));
+  expect(members.map(({ role }) => role).sort()).toEqual(['admin', 'adult', 'teen']);
+});
