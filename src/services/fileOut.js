@@ -1,6 +1,7 @@
 import { Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { rethrowDiskFull } from './modules/diskFull';
 import { outgoingFile } from './outgoing';
 
 // Android's code, then iOS's.
@@ -12,7 +13,7 @@ const fill = async (file, write) => {
     return await write(async (bytes) => file.write(bytes, { append: true }));
   } catch (error) {
     if (file.exists) file.delete();
-    throw error;
+    return rethrowDiskFull(error);
   }
 };
 

@@ -25,12 +25,12 @@ const bitwardenFields = (text = '') =>
 
 const lastPassNote = (cell) => {
   const url = cell.url === LASTPASS_NOTE ? '' : cell.url;
-  if (!/^NoteType:/.test(cell.extra)) return { cell: { url } };
+  if (!/^NoteType:/.test(cell.extra)) return { cells: new Map([['url', url]]) };
 
   const [lines, ...notes] = cell.extra.split('\nNotes:');
   const fields = labelledLines(lines.replace(/^Note/, ''), /^([A-Z][\w /().'-]{0,40}):(.*)$/, fieldNamed);
 
-  return { cell: { extra: notes.join('\nNotes:'), url }, fields };
+  return { cells: new Map(Object.entries({ extra: notes.join('\nNotes:'), url })), fields };
 };
 
 // `marks` are the columns that tell a manager's export, `used` those that `read` handles, and `leftOut` the manager's

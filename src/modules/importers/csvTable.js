@@ -8,6 +8,7 @@ const { refused } = TEXT.transfer;
 // A file typed by hand may put a space after each separator, in its header too.
 const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
 const LEAD_ROWS = 20;
+const LEAD_CHARS = 20000;
 const EXCEL_HINT = /^"?sep=(.)"?[,;\t]*\n/i;
 
 const filled = ({ cells }) => cells.filter((cell) => !isBlank(cell)).length;
@@ -26,7 +27,7 @@ const findHeader = (rows) => {
 
 const findDelimiter = (text) => {
   const scored = DELIMITERS.map((delimiter) => {
-    const rows = csvRows(text, delimiter, { maxBroken: LEAD_ROWS, maxRows: LEAD_ROWS });
+    const { rows } = csvRows(text, delimiter, LEAD_ROWS);
     const header = findHeader(rows.length ? rows : [{ cells: [] }]);
     const alike = rows.filter(({ cells }) => cells.length === header.cells.length).length;
 
@@ -40,12 +41,12 @@ const findDelimiter = (text) => {
 const csvTable = (source, hasHeader) => {
   const lines = source.replace(/\r\n?/g, '\n');
   const text = lines.replace(EXCEL_HINT, '');
-  const delimiter = lines.match(EXCEL_HINT)?.[1] ?? findDelimiter(text);
-  const { brokenRows, columns, rows: maxRows } = IMPORT_LIMITS;
-  const rows = csvRows(text, delimiter, { maxBroken: brokenRows, maxRows: maxRows + LEAD_ROWS + 1 });
+  const delimiter = lines.match(EXCEL_HINT)?.[1] ?? findDelimiter(text.slice(0, LEAD_CHARS));
+  const { columns, rows: maxRows } = IMPORT_LIMITS;
+  const { gaveUp, rows } = csvRows(text, delimiter, maxRows + LEAD_ROWS + 1);
 
   if (!rows.length) throw refusal(refused.empty);
-  if (rows.filter(({ broken }) => broken).length > brokenRows) throw refusal(refused.brokenRows);
+  if (gaveUp) throw refusal(refused.brokenRows);
 
   const first = findHeader(rows);
   const split = rows.filter(({ broken, cells }) => broken || cells.length > 1);
@@ -64,6 +65,7 @@ const csvTable = (source, hasHeader) => {
     body,
     delimiter,
     hasHeader: headed,
+    isFamiliar: named(first) > 1,
     names: Array.from({ length: width }, (_, index) => (headed ? first.cells[index].trim() : '')),
   };
 };

@@ -4,7 +4,7 @@ import { itemData, itemProblems } from '../items/index.js';
 import { TEXT } from '../strings/index.js';
 
 const { labels, skips } = TEXT.transfer;
-const URL_WITH_SECRET = /\/\/[^/\s]*:[^/\s]*@|^otpauth:|[?&#]\w*(token|key|pass|secret|code)\w*=/i;
+const URL_WITH_SECRET = /\/\/[^/\s:]*:[^/\s]*@|^otpauth:|[?&#]\w{0,30}(token|key|pass|secret|code)\w{0,30}=/i;
 
 const siteName = (url = '') => url.match(/^(?:[a-z][\w+.-]*:\/\/)?(?:[^/]*@)?(?:www\.)?([^/?#:]+)/i)?.[1];
 

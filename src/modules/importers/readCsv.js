@@ -40,7 +40,7 @@ const titleColumn = (columns, source, body) => {
 // `choices` are the user's corrections: `hasHeader`, `title` (a column's index) and `secrets` (booleans by index).
 const readCsv = (text, choices) => {
   const table = csvTable(text, choices.hasHeader);
-  const { above, body, hasHeader, names } = table;
+  const { above, body, hasHeader, isFamiliar, names } = table;
   const keys = names.map(columnKey);
   const source = csvSourceOf(keys);
   const columns = describeColumns(table, source, choices.secrets);
@@ -55,7 +55,10 @@ const readCsv = (text, choices) => {
     const special = source.read(Object.fromEntries(keys.map((key, index) => [key, cells[index] ?? ''])));
     if (special.reason) return { reason: special.reason, row, title: cells[title] };
 
-    const valued = columns.map((column) => ({ ...column, value: special.cell?.[column.name] ?? cells[column.index] }));
+    const valued = columns.map((column) => ({
+      ...column,
+      value: special.cells?.get(column.name) ?? cells[column.index],
+    }));
     const others = valued.filter(({ index }) => index !== title);
     const notes = others.find((column) => column.notes);
     const extra = special.fields ?? [];
@@ -78,6 +81,7 @@ const readCsv = (text, choices) => {
     table: {
       columns: columns.map(({ index, kind, label, secret }) => ({ index, kind, label, secret })),
       hasHeader,
+      isFamiliar,
       title,
     },
   };

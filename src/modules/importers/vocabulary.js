@@ -49,7 +49,7 @@ const mentionsSecret = (text) => SECRET_WORDS.test(fold(text.replaceAll('-', ' '
 // A long run of digits, or a word that mixes letters and digits, may be a key that nobody labelled.
 const isCodeLike = (word) =>
   word.length >= 8 &&
-  (/(\d\D?){13}/.test(word) || (/\d/.test(word) && /[a-z]/i.test(word) && !/^https?:|@.+\./.test(word)));
+  (/(\d\D?){13}/.test(word) || (/\d/.test(word) && /[a-z]/i.test(word) && !/^https?:|@[\w-]+\./.test(word)));
 
 const looksSecret = (text) => mentionsSecret(text) || /(\d{4} ){3}\d/.test(text) || text.split(/\s+/).some(isCodeLike);
 

@@ -7,8 +7,9 @@ import { TEXT } from '../../../modules/strings';
 
 const { import: words } = TEXT.transfer;
 
-const Columns = ({ choices = {}, table: { columns, hasHeader, title }, onChange }) => {
-  const [open, setOpen] = useState(false);
+const Columns = ({ choices = {}, table: { columns, hasHeader, isFamiliar, title }, onChange }) => {
+  // Columns with unknown names were guessed at, so they are shown for checking.
+  const [open, setOpen] = useState(!isFamiliar);
 
   if (!open) {
     return (
