@@ -8,5 +8,5 @@ const compiles = process.arch === 'x64' || process.platform === 'darwin';
 const options = ['--output-dir', '.expo/phone-bundles', ...(compiles ? [] : ['--no-bytecode'])];
 
 console.log('Exporting the iOS and Android bundles.');
-if (!(await expo('export', '--platform', 'ios', '--platform', 'android', ...options))) stop('The export failed.');
+if (!(await expo(['export', '--platform', 'ios', '--platform', 'android', ...options]))) stop('The export failed.');
 console.log('Both bundles are in .expo/phone-bundles.');

@@ -22,8 +22,11 @@ const npm = (...args) => run('npm', args, { shell: process.platform === 'win32' 
 const EXPO_ENV = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 
 // Its errors are shown, and its list of every file that it wrote is not.
-const expo = (...args) =>
-  tool('expo/bin/cli', args, { env: { ...EXPO_ENV, NODE_ENV: 'production' }, stdio: ['ignore', 'ignore', 'inherit'] });
+const expo = (args, env) =>
+  tool('expo/bin/cli', args, {
+    env: { ...EXPO_ENV, NODE_ENV: 'production', ...env },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
 
 const stop = (message) => {
   console.error(message);

@@ -29,7 +29,8 @@ const buildWebApp = async () => {
   if (existsSync(`${DIST}/${STAMP}`) && readFileSync(`${DIST}/${STAMP}`, 'utf8') === sources) return;
 
   console.log('Building the web app. The first time, this takes a minute or two.');
-  if (!(await expo('export', '--platform', 'web', '--output-dir', STAGING))) stop('The web app could not be built.');
+  const built = await expo(['export', '--platform', 'web', '--output-dir', STAGING], { WEB_ONLY: '1' });
+  if (!built) stop('The web app could not be built.');
 
   const { makeInstallable } = await import('./installable.js');
   await makeInstallable(STAGING);
