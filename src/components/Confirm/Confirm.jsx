@@ -11,10 +11,10 @@ const Confirm = ({ action = TEXT.common.continue, cancel = TEXT.common.cancel, d
   <Sheet
     footer={
       <Grid>
-        <Button flex outlined onPress={() => onClose(false)}>
+        <Button outlined onPress={() => onClose(false)}>
           {cancel}
         </Button>
-        <Button danger={danger} flex onPress={() => onClose(true)}>
+        <Button danger={danger} onPress={() => onClose(true)}>
           {action}
         </Button>
       </Grid>

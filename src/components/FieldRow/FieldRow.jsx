@@ -1,18 +1,26 @@
 import PropTypes from 'prop-types';
-import React, { useContext } from 'react';
+import React, { useContext, useEffect, useRef } from 'react';
 
 import { style } from './FieldRow.style';
 import { FormCard, InsideFormCard } from '../FormCard';
+import { RevealContext } from '../Scroller';
 import { Text } from '../Text';
 import { View } from '../View';
 
 const FieldRow = ({ bare, children, error, focused, hint, label, noteId, right }) => {
   const inside = useContext(InsideFormCard);
+  const reveal = useContext(RevealContext);
+  const ref = useRef();
+  const invalid = Boolean(error);
+
+  useEffect(() => {
+    if (invalid) reveal?.(ref.current);
+  }, [invalid, reveal]);
 
   const row = (
-    <View style={style.row}>
+    <View collapsable={false} ref={ref} style={style.row}>
       {label ? (
-        <Text bold caption error={Boolean(error)} muted={!focused}>
+        <Text bold caption error={invalid} muted={!focused}>
           {label}
         </Text>
       ) : null}
@@ -24,7 +32,7 @@ const FieldRow = ({ bare, children, error, focused, hint, label, noteId, right }
         <Text
           aria-live="polite"
           caption
-          error={Boolean(error)}
+          error={invalid}
           id={noteId}
           key={error ? 'error' : 'hint'}
           muted

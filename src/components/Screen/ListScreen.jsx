@@ -28,9 +28,11 @@ const ListScreen = ({
 
   return (
     <Frame {...{ actions, back, footer, headerTitle, subtitle, title, onBack }}>
-      {(heading, scrolling) => (
+      {(heading, contentStyle) => (
         <List
+          contentContainerStyle={contentStyle}
           initialNumToRender={14}
+          keyboardShouldPersistTaps="handled"
           keyExtractor={keyOf}
           ListEmptyComponent={empty ? <View>{empty}</View> : null}
           ListFooterComponent={after ? <View style={[style.spaced, style.after]}>{after}</View> : null}
@@ -42,7 +44,6 @@ const ListScreen = ({
           }
           windowSize={9}
           {...(others.sections && { renderSectionHeader, stickySectionHeadersEnabled: false })}
-          {...scrolling}
           {...others}
         />
       )}

@@ -1,24 +1,19 @@
 import PropTypes from 'prop-types';
 import React from 'react';
-import { Platform, ScrollView } from 'react-native';
 
 import { style } from './Screen.style';
+import { Scroller } from '../Scroller';
 import { View } from '../View';
 import { Frame } from './components/Frame';
 
 const Screen = ({ children, scroll = true, scrollRef, ...others }) => (
   <Frame {...others}>
-    {(heading, { contentContainerStyle, ...scrolling }) =>
+    {(heading, contentContainerStyle, inset) =>
       scroll ? (
-        <ScrollView
-          {...scrolling}
-          contentContainerStyle={[contentContainerStyle, style.spaced]}
-          ref={scrollRef}
-          tabIndex={Platform.select({ web: 0 })}
-        >
+        <Scroller contentContainerStyle={[contentContainerStyle, style.spaced]} inset={inset} scrollRef={scrollRef}>
           {heading}
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <View flex style={[contentContainerStyle, style.spaced]}>
           {heading}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import React, { useEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Platform, Pressable, ScrollView } from 'react-native';
+import { Animated, KeyboardAvoidingView, Platform, Pressable } from 'react-native';
 import StyleSheet from 'react-native-extended-stylesheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { useTheme } from '../../theme';
 import { IconButton } from '../IconButton';
+import { Scroller } from '../Scroller';
 import { Text } from '../Text';
 import { View } from '../View';
 
@@ -46,19 +47,14 @@ const Sheet = ({ children, footer, title, onClose }) => {
         style={[style.sheet, placed]}
       >
         <IconButton glyph={GLYPH.expand} label={TEXT.common.close} onPress={handleClose} style={style.close} />
-        <ScrollView
-          contentContainerStyle={style.content}
-          keyboardShouldPersistTaps="handled"
-          style={style.scroll}
-          tabIndex={Platform.select({ web: 0 })}
-        >
+        <Scroller contentContainerStyle={style.content} style={style.scroll}>
           {title ? (
             <Text center heading title>
               {title}
             </Text>
           ) : null}
           {children}
-        </ScrollView>
+        </Scroller>
         {footer ? <View style={style.footer}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>

@@ -11,7 +11,7 @@ import { Text } from '../../Text';
 import { View } from '../../View';
 import { style } from '../Screen.style';
 
-// What Screen and ListScreen share. `children` is called with the heading and the props of the part that scrolls.
+// What Screen and ListScreen share. `children` is called with the heading, the content's style and its top inset.
 const Frame = ({ actions, back, children, footer, headerTitle, subtitle, title, onBack }) => {
   useTheme();
   const navigation = useContext(NavigationContext);
@@ -44,10 +44,7 @@ const Frame = ({ actions, back, children, footer, headerTitle, subtitle, title, 
         title={isTab ? title : undefined}
         onBack={hasBack ? onBack ?? (() => navigation.goBack()) : undefined}
       />
-      {children(heading, {
-        contentContainerStyle: [style.column, style.content, top, !footer && bottom],
-        keyboardShouldPersistTaps: 'handled',
-      })}
+      {children(heading, [style.column, style.content, top, !footer && bottom], top.paddingTop)}
       {footer ? <View style={[style.column, style.footer, bottom]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );

@@ -1,0 +1,55 @@
+import PropTypes from 'prop-types';
+import React, { createContext, useCallback, useRef } from 'react';
+import { Platform, ScrollView } from 'react-native';
+
+const RevealContext = createContext();
+
+const frameOf = (view) =>
+  new Promise((resolve) => view.measureInWindow((x, y, width, height) => resolve({ bottom: y + height, top: y })));
+
+// A scroll view that lets a form row bring itself into sight. `inset` is how much of its top lies under a header.
+const Scroller = ({ children, inset = 0, scrollRef, ...others }) => {
+  const ownRef = useRef();
+  const ref = scrollRef ?? ownRef;
+  const offset = useRef(0);
+  const revealing = useRef(false);
+
+  // Rows ask from top to bottom, so of several new errors the first is the one that is shown.
+  const reveal = useCallback(
+    async (row) => {
+      const view = ref.current?.getNativeScrollRef();
+      if (revealing.current || !view) return;
+
+      revealing.current = true;
+      const [sight, target] = await Promise.all([view, row].map(frameOf));
+      revealing.current = false;
+
+      const below = target.bottom - sight.bottom;
+      const above = Math.min(0, target.top - sight.top - inset);
+      const distance = below > 0 ? below : above;
+      if (distance) ref.current?.scrollTo({ y: offset.current + distance });
+    },
+    [inset, ref],
+  );
+
+  const handleScroll = ({ nativeEvent }) => {
+    offset.current = nativeEvent.contentOffset.y;
+  };
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      tabIndex={Platform.select({ web: 0 })}
+      {...others}
+      ref={ref}
+      onScroll={handleScroll}
+    >
+      <RevealContext value={reveal}>{children}</RevealContext>
+    </ScrollView>
+  );
+};
+
+Scroller.propTypes = { children: PropTypes.node, inset: PropTypes.number, scrollRef: PropTypes.object };
+
+export { RevealContext, Scroller };
