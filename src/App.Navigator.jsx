@@ -8,6 +8,7 @@ import { style } from './App.style';
 import { Tabs } from './App.Tabs';
 import { Dialog } from './components/Dialog';
 import { Entitlement } from './components/Entitlement';
+import { InviteLinks } from './components/InviteLinks';
 import { Reminders } from './components/Reminders';
 import { Inert, Scene } from './components/Scene';
 import { ROUTES } from './screens/routes';
@@ -65,6 +66,7 @@ const Navigator = ({ stage }) => {
         <Stack.Screen component={Dialog} name="dialog" />
       </Stack.Navigator>
       {ready && <Redirects />}
+      {ready && <InviteLinks />}
       {ready && stage === 'ready' && (
         <>
           <Entitlement />

@@ -8,7 +8,7 @@ import { EmailStep } from './components/EmailStep';
 import { KnownStep } from './components/KnownStep';
 import { NameForm } from '../../components/NameForm';
 import { TEXT } from '../../modules/strings';
-import { defaultServer } from '../../services/server';
+import { defaultServer } from '../../services/defaultServer';
 import { selectAccount, selectStage } from '../../store';
 import { intent } from '../routes/intent';
 

@@ -49,7 +49,7 @@ const accountRoutes = [
   {
     name: 'phrase',
     kind: 'screen',
-    stages: ['no-household', 'ready'],
+    stages: ['no-household', 'loading', 'ready'],
     load: () => import('../Phrase').then(({ Phrase }) => Phrase),
   },
   { name: 'settings', kind: 'screen', load: () => import('../Settings').then(({ Settings }) => Settings) },

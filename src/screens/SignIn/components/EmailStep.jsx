@@ -8,7 +8,7 @@ import { email as emailSchema } from '../../../../protocol/schemas';
 import { Banner, Button, Field, FormCard, Screen, useBusy } from '../../../components';
 import { readServerAddress } from '../../../modules/serverAddress';
 import { TEXT } from '../../../modules/strings';
-import { defaultServer } from '../../../services/server';
+import { defaultServer } from '../../../services/defaultServer';
 import { selectSync, vault } from '../../../store';
 
 const { server: words, signIn } = TEXT.account;
