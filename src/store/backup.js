@@ -1,2 +1,12 @@
-// Kept out of the store's barrel, so that it loads with the screens that use it.
-export { inspectBackup, restoreBackup, writeBackup } from '../vault/backup';
+import { vault } from './engine';
+
+const onDemand =
+  (name) =>
+  async (...values) =>
+    (await import('../vault/backup'))[name](vault, ...values);
+
+const inspectBackup = onDemand('inspectBackup');
+const restoreBackup = onDemand('restoreBackup');
+const writeBackup = onDemand('writeBackup');
+
+export { inspectBackup, restoreBackup, writeBackup };

@@ -1,8 +1,7 @@
 import { ARCHIVE } from './format.js';
-import { zipWriter } from './zipWriter.js';
 import { toBytes } from '../../../protocol/bytes.js';
 import { titleOf } from '../items/index.js';
-import { pageOf } from '../pages/page.js';
+import { printable } from '../pages/printable.js';
 import { binderSheet, childrenBy } from '../pages/sheets.js';
 import { TEXT } from '../strings/index.js';
 
@@ -60,6 +59,7 @@ const writeArchive = async (vault, sink, { day, onProgress }) => {
     throw Object.assign(new Error('The files do not fit in one ZIP'), { reason: 'export-too-large' });
   }
 
+  const { zipWriter } = await import('./zip.js');
   const zip = zipWriter(sink);
   const paths = new Map();
   const missing = [];
@@ -74,7 +74,7 @@ const writeArchive = async (vault, sink, { day, onProgress }) => {
 
   const content = { day, household, paths, records };
   await zip.add(ARCHIVE.index, toBytes(JSON.stringify(indexOf(content), null, 2)), { deflate: true });
-  await zip.add(ARCHIVE.binder, toBytes(pageOf(binderSheet(content))), { deflate: true });
+  await zip.add(ARCHIVE.binder, toBytes(await printable(binderSheet(content))), { deflate: true });
   await zip.end();
 
   return { locked: live.length - records.length, missing };

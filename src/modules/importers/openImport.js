@@ -9,7 +9,6 @@ import { refusal } from './refusal.js';
 import { toText } from '../../../protocol/bytes.js';
 import { MB } from '../../../protocol/limits.js';
 import { ARCHIVE } from '../archive/format.js';
-import { zipReader } from '../archive/zipReader.js';
 import { BACKUP_MAGIC } from '../backupFile.js';
 import { TEXT } from '../strings/index.js';
 
@@ -44,6 +43,7 @@ const openJson = async (text, files) => {
 };
 
 const openZip = async (source) => {
+  const { zipReader } = await import('../archive/zip.js');
   const zip = await attempt(() => zipReader(source), refused.damagedZip);
   const index = zip.paths.find((path) => `/${path}`.endsWith(`/${ARCHIVE.index}`));
 

@@ -1,5 +1,8 @@
 import { deriveId } from '../../../protocol/bytes.js';
+import { fileType } from '../attachments/fileType.js';
 import { tickChange } from '../checklists.js';
+import { refusal } from './refusal.js';
+import { TEXT } from '../strings/index.js';
 
 const LAST_IMPORT = 'lastImport';
 const BATCH = 100;
@@ -29,6 +32,8 @@ const runImport = async (vault, { files, fresh, ids: held, name, onProgress }) =
     // Every file is read and checked before the first record is written.
     for (const entry of fresh.filter(({ kind }) => kind === 'attachment')) {
       const bytes = await files.read(entry.file);
+      if (fileType(bytes)?.mime !== entry.data.mime) throw refusal(TEXT.transfer.refused.wrongFile(entry.data.name));
+
       staged.set(entry, { file: await vault.stageFile(bytes), size: bytes.length });
       onProgress?.(staged.size / (2 * fresh.length));
     }

@@ -1,4 +1,4 @@
-import QRCode from 'qrcode';
+import { encode } from 'uqr';
 
 import { markup } from './markup.js';
 import { style } from './page.style.js';
@@ -9,9 +9,9 @@ const { pages } = TEXT.transfer;
 const QUIET = 4;
 
 const qrMarkup = (text) => {
-  const { data, size } = QRCode.create(text).modules;
-  const path = Array.from(data, (dark, at) => (dark ? `M${at % size} ${Math.floor(at / size)}h1v1h-1z` : ''));
-  const box = [-QUIET, -QUIET, size + 2 * QUIET, size + 2 * QUIET].join(' ');
+  const { data, size } = encode(text, { border: QUIET, ecc: 'M' });
+  const path = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
+  const box = `0 0 ${size} ${size}`;
 
   return markup`<figure class="code"><svg viewBox="${box}" shape-rendering="crispEdges" role="img" aria-label="${
     pages.wifiCode

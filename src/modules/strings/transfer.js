@@ -6,11 +6,11 @@ const SAVE_AS_CSV = 'Save it as “CSV UTF-8” and pick that file.';
 const NEEDS_PHRASE = 'your 24-word recovery phrase';
 
 const PROBLEMS = {
-  'damaged-backup': 'This backup is incomplete or has been altered, so nothing was restored. Try another copy of it.',
+  'damaged-backup': 'This backup is incomplete or has been altered. Try another copy of it.',
   'export-too-large': 'Your files come to more than 3.8 GB, which is too much for one ZIP. A backup has no such limit.',
   'newer-backup': 'This backup comes from a newer version of the app. Update the app to restore it.',
   'not-backup': 'This is not a backup from this app. A backup’s name ends in “.hkovault”.',
-  'other-phrase': 'This backup was made with a different recovery phrase, so nothing was restored.',
+  'other-phrase': 'This backup was made with a different recovery phrase.',
 };
 
 const transfer = {
@@ -166,7 +166,10 @@ const transfer = {
     caption: 'Bring back what a backup file holds',
     done: 'Your backup is restored',
     facts: [
-      { title: 'Nothing newer is overwritten', text: 'What is missing comes back, once. Later edits and deletions stay as they are.' },
+      {
+        title: 'Nothing newer is overwritten',
+        text: 'What is missing comes back, once. Later edits and deletions stay as they are.',
+      },
       { title: 'Checked first', text: 'A damaged or altered file is refused before anything changes.' },
     ],
     failed: 'Nothing was restored',
@@ -242,6 +245,7 @@ const transfer = {
     tooBig: (megabytes) => `This file is too large. The most that can be imported is ${megabytes} MB of text.`,
     tooManyColumns: (most) => `This file has more than ${most} columns, the most that an item can hold.`,
     tooManyRows: (most) => `This file has more than ${most.toLocaleString('en')} rows. Split it and import each part.`,
+    wrongFile: (name) => `“${name}” is not the kind of file that this export says it is. Nothing was imported.`,
     workbook: `This is an Excel, Numbers or other office file. ${SAVE_AS_CSV}`,
   },
 };

@@ -10,7 +10,7 @@ import { JobProgress, useJob } from '../../components/Job';
 import { formatDay, toDay } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
-import { selectAccount, vault } from '../../store';
+import { selectAccount } from '../../store';
 import { writeBackup } from '../../store/backup';
 import { markBackedUp, selectBackedUpAt } from '../../store/transfer';
 
@@ -27,7 +27,7 @@ const Backup = ({ navigation }) => {
       const at = Date.now();
       const name = `household-${lightFormat(at, 'yyyy-MM-dd-HHmmss')}.hkovault`;
       const made = await output({ mime: 'application/octet-stream', name }, (sink) =>
-        writeBackup(vault, sink, { onProgress }),
+        writeBackup(sink, { onProgress }),
       );
       if (made) dispatch(markBackedUp(at));
 

@@ -1,7 +1,7 @@
 import StyleSheet from 'react-native-extended-stylesheet';
 
 const style = StyleSheet.create({
-  block: { gap: '$spaceS', marginBottom: '$spaceS' },
+  block: { gap: '$spaceS', marginTop: '$spaceS' },
   extras: { paddingLeft: '$spaceXL' },
 });
 

@@ -6,7 +6,7 @@ import { Facts } from '../../components/Facts';
 import { JobProgress, useJob, useSource } from '../../components/Job';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
-import { selectStage, vault } from '../../store';
+import { selectStage } from '../../store';
 import { inspectBackup, restoreBackup } from '../../store/backup';
 
 const { chooseFile, chooseOther, restore: words } = TEXT.transfer;
@@ -29,13 +29,13 @@ const Restore = () => {
       if (!picked) return;
 
       setNeedsPhrase(undefined);
-      setNeedsPhrase((await inspectBackup(vault, picked)).needsPhrase);
+      setNeedsPhrase((await inspectBackup(picked)).needsPhrase);
     });
 
   // On a new device the vault opens in this screen's place, so the toast is what says that it worked.
   const handleRestore = () =>
     run(async (onProgress) => {
-      await restoreBackup(vault, source, { onProgress, phrase: needsPhrase ? phrase : undefined });
+      await restoreBackup(source, { onProgress, phrase: needsPhrase ? phrase : undefined });
       if (stage !== 'ready') toast(words.done);
       drop();
 

@@ -149,11 +149,15 @@ describe('the readable export', () => {
     ]);
   });
 
-  test('with a damaged file is refused before anything is written', async () => {
+  test('with a damaged or swapped file is refused before anything is written', async () => {
     const device = await household();
     const damaged = Buffer.from(zip).fill(0, zip.indexOf('1.7'), zip.indexOf('1.7') + 1);
 
     await expect(bringIn(device, damaged)).rejects.toThrow('incomplete or damaged');
+
+    const files = unzipSync(zip);
+    files[Object.keys(files)[0]] = strToU8('<html>');
+    await expect(bringIn(device, zipSync(files))).rejects.toThrow('not the kind of file');
     expect(live(device)).toEqual([]);
   });
 });

@@ -5,7 +5,7 @@ import { Block } from './Block';
 import { Banner, Button, ListScreen, Text, useAttempt } from '../../../components';
 import { today } from '../../../modules/days';
 import { GLYPH } from '../../../modules/icons';
-import { pageOf } from '../../../modules/pages/page';
+import { printable } from '../../../modules/pages/printable';
 import { TEXT } from '../../../modules/strings';
 import { printPage, sharePage } from '../../../services/printer';
 import { withPictures } from '../modules/withPictures';
@@ -19,7 +19,7 @@ const Preview = ({ sheet, onBack, onEdit }) => {
   const secrets = sheet.sections.flatMap(({ blocks }) => blocks).reduce((sum, block) => sum + secretsIn(block), 0);
 
   const handleOutput = (output) =>
-    attempt(async () => output(pageOf(await withPictures(sheet)), `sheet-${today()}.pdf`));
+    attempt(async () => output(await printable(await withPictures(sheet)), `sheet-${today()}.pdf`));
 
   return (
     <ListScreen

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Banner, Button, Screen, useAttempt, useUnlock } from '../../../components';
 import { today } from '../../../modules/days';
 import { GLYPH } from '../../../modules/icons';
-import { pageOf } from '../../../modules/pages/page';
+import { printable } from '../../../modules/pages/printable';
 import { recoverySheet } from '../../../modules/pages/sheets';
 import { TEXT } from '../../../modules/strings';
 import { printPage } from '../../../services/printer';
@@ -22,7 +22,7 @@ const RecoverySheet = () => {
     if (!(await unlock())) return;
 
     await attempt(async () =>
-      printPage(pageOf(recoverySheet({ account, day: today(), words: await vault.getPhrase() }))),
+      printPage(await printable(recoverySheet({ account, day: today(), words: await vault.getPhrase() }))),
     );
   };
 
