@@ -1,0 +1,125 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { phone, setAppState } from '../../../../test/phone';
+import { renderApp } from '../../../../test/renderApp';
+import { keystore } from '../../../services/keystore';
+import { vault } from '../../../store';
+
+const ITEM = { pinned: true, template: 'wifi', title: 'Attic Wi-Fi', values: { password: 'wolfsbane-42' } };
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const heading = (name) => screen.findByRole('heading', { name });
+
+const stayAway = async (minutes) => {
+  setAppState('background');
+  await screen.findByTestId('cover');
+
+  const later = Date.now() + minutes * 60_000;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(later);
+  setAppState('active');
+  clock.mockRestore();
+  await waitFor(() => expect(screen.queryByTestId('cover')).toBeNull());
+};
+
+test('V7: a phone with a screen lock starts locked, and locks again over an open sheet', async () => {
+  phone.biometrics = 'refuses';
+  await renderApp({ items: [ITEM] });
+
+  await screen.findByText(/^Not unlocked/);
+  expect(screen.queryByText(/Attic|Maple/)).toBeNull();
+
+  phone.biometrics = 'accepts';
+  await press('Unlock');
+  await press(/^Attic Wi-Fi/);
+  await press('More');
+  await screen.findByText('Duplicate');
+
+  phone.biometrics = 'refuses';
+  await stayAway(4.9);
+  expect(screen.getByText('Duplicate')).toBeVisible();
+
+  await stayAway(5);
+  await heading('Your vault is locked');
+  expect(screen.queryByText(/Attic|Duplicate/)).toBeNull();
+  expect(screen.getByText('Duplicate', { includeHiddenElements: true })).not.toBeVisible();
+
+  phone.biometrics = 'accepts';
+  await press('Unlock');
+  expect(await screen.findByText('Duplicate')).toBeVisible();
+});
+
+test('V8: the app is covered while it is away, and a shown secret is masked on return', async () => {
+  await renderApp({ items: [ITEM] });
+  expect(Platform.OS === 'ios' ? phone.switcherProtected : phone.screenProtected).toBe(true);
+
+  await press(/^Attic Wi-Fi/);
+  await press('Show Password');
+  await screen.findByText('wolfsbane-42');
+  await stayAway(0);
+
+  expect(screen.getByRole('button', { name: 'Show Password' })).toBeVisible();
+  expect(screen.queryByText('wolfsbane-42', { includeHiddenElements: true })).toBeNull();
+});
+
+test('showing the phrase and turning the lock off each need a fresh unlock', async () => {
+  phone.biometrics = 'accepts';
+  await renderApp();
+  await press('Settings');
+  fireEvent.press(await screen.findByRole('radio', { name: '1 min' }));
+  await screen.findByRole('radio', { checked: true, name: '1 min' });
+
+  phone.biometrics = 'refuses';
+  await fireEvent.press(screen.getByRole('switch', { name: 'App lock' }));
+  expect(screen.getByRole('switch', { name: 'App lock' })).toBeChecked();
+  await press(/^Recovery phrase/);
+  await press('Show phrase');
+  expect(screen.queryByTestId('phrase-word')).toBeNull();
+
+  phone.biometrics = 'accepts';
+  await press('Show phrase');
+  expect(await screen.findAllByTestId('phrase-word')).toHaveLength(24);
+
+  phone.biometrics = 'refuses';
+  await stayAway(1);
+  await heading('Your vault is locked');
+  expect(screen.queryByTestId('phrase-word', { includeHiddenElements: true })).toBeNull();
+});
+
+test('with no screen lock a PIN is offered, only this vault’s phrase stands in for it, and signing out forgets it', async () => {
+  await renderApp();
+  await press('Set a PIN');
+  await type('New PIN', '4071');
+  await type('Repeat the PIN', '4017');
+  await press('Save PIN');
+  await screen.findByText('The two PINs are not the same.');
+  await type('Repeat the PIN', '4071');
+  await press('Save PIN');
+  await screen.findByText('PIN set');
+
+  await stayAway(5);
+  await type('PIN', '1111');
+  await press('Unlock');
+  await screen.findByText('That is not your PIN.');
+  expect(JSON.parse(await keystore.read('app-lock'))).toMatchObject({ failures: 1 });
+
+  await press('Use my recovery phrase');
+  await type('Recovery phrase', `${'abandon '.repeat(23)}art`);
+  await press('Unlock');
+  await screen.findByText(/not the one for this vault/);
+  expect(screen.queryByText('Maple Street')).toBeNull();
+
+  await vault.signOut();
+  await screen.findByRole('button', { name: 'Sign in with email' });
+  await waitFor(async () => expect(await keystore.read('app-lock')).toBeNull());
+});
+
+test('a lock that cannot be read keeps the vault shut', async () => {
+  await renderApp({ prepare: () => jest.spyOn(keystore, 'read').mockRejectedValueOnce(new Error('Keychain is busy')) });
+
+  await heading('Your vault did not open');
+  expect(screen.queryByText('Maple Street')).toBeNull();
+  await press('Try again');
+  await heading('Maple Street');
+});
