@@ -5,8 +5,7 @@ import { isColumnName } from './vocabulary.js';
 import { TEXT } from '../strings/index.js';
 
 const { refused } = TEXT.transfer;
-// A file typed by hand may put a space after each separator, in its header too.
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const LEAD_ROWS = 20;
 const LEAD_CHARS = 20000;
 const EXCEL_HINT = /^"?sep=(.)"?[,;\t]*\n/i;
@@ -25,25 +24,36 @@ const findHeader = (rows) => {
   return best(candidates, named);
 };
 
-const findDelimiter = (text) => {
+const findLayout = (text) => {
   const scored = DELIMITERS.map((delimiter) => {
     const { rows } = csvRows(text, delimiter, LEAD_ROWS);
     const header = findHeader(rows.length ? rows : [{ cells: [] }]);
     const alike = rows.filter(({ cells }) => cells.length === header.cells.length).length;
 
-    return { delimiter, score: header.cells.length > 1 ? named(header) * LEAD_ROWS + alike + filled(header) / 100 : 0 };
+    const score = header.cells.length > 1 ? named(header) * LEAD_ROWS + alike + filled(header) / 100 : 0;
+
+    return { delimiter, padded: score > 0 && header.cells.slice(1).every((cell) => cell.startsWith(' ')), score };
   });
 
-  return best(scored, ({ score }) => score).delimiter;
+  return best(scored, ({ score }) => score);
+};
+
+// A file typed by hand may put a space after each separator, in its header too. Quoted values keep theirs.
+const unpadded = (text, delimiter) => {
+  const pattern = new RegExp(`(^|[${delimiter}]) ?("[^"]*(?:""[^"]*)*")(?=[${delimiter}]|$)|[${delimiter}] `, 'gm');
+
+  return text.replace(pattern, (_, lead, quoted) => (quoted ? lead + quoted : delimiter));
 };
 
 // Gives the rows around the header. `hasHeader` overrides the guess at whether the file names its columns.
 const csvTable = (source, hasHeader) => {
   const lines = source.replace(/\r\n?/g, '\n');
   const text = lines.replace(EXCEL_HINT, '');
-  const delimiter = lines.match(EXCEL_HINT)?.[1] ?? findDelimiter(text.slice(0, LEAD_CHARS));
+  const layout = findLayout(text.slice(0, LEAD_CHARS));
+  const delimiter = lines.match(EXCEL_HINT)?.[1] ?? layout.delimiter;
+  const tight = layout.padded ? unpadded(text, layout.delimiter) : text;
   const { columns, rows: maxRows } = IMPORT_LIMITS;
-  const { gaveUp, rows } = csvRows(text, delimiter, maxRows + LEAD_ROWS + 1);
+  const { gaveUp, rows } = csvRows(tight, delimiter, maxRows + LEAD_ROWS + 1);
 
   if (!rows.length) throw refusal(refused.empty);
   if (gaveUp) throw refusal(refused.brokenRows);
@@ -63,7 +73,6 @@ const csvTable = (source, hasHeader) => {
   return {
     above: rows.slice(0, Math.max(at, 0)),
     body,
-    delimiter,
     hasHeader: headed,
     isFamiliar: named(first) > 1,
     names: Array.from({ length: width }, (_, index) => (headed ? first.cells[index].trim() : '')),

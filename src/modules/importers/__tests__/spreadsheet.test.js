@@ -30,6 +30,7 @@ test.each([
   ['semicolons', csv([HEADER, ...ROWS], { delimiter: ';' })],
   ['tabs', csv([HEADER, ...ROWS], { delimiter: '\t' })],
   ['a space after each comma', csv([HEADER, ...ROWS], { delimiter: ', ' })],
+  ['a space before unquoted cells only', csv([HEADER, ...ROWS], { delimiter: ', ' }).replaceAll(', "', ',"')],
   ['every cell quoted', csv([HEADER, ...ROWS], { quotes: true })],
   ['Excel’s separator line', `sep=;\n${csv([HEADER, ...ROWS], { delimiter: ';' })}`],
   ['a byte order mark', `\ufeff${TEXT}`],
