@@ -6,7 +6,7 @@ import { resolve } from 'node:path';
 
 import { addAttachment, expect, expectAccessible, screenshot, setOffline, synced, test } from './support/index.js';
 import { filesUnder } from '../scripts/lib/filesUnder.js';
-import { faxedPage, pdfOf, scannedPage } from '../test/pdfs.js';
+import { faxedPage, japanesePage, pdfOf, scannedPage } from '../test/pdfs.js';
 import { heicHeaded, join, PLACE, plainJpeg, taggedJpeg, taggedPng, taggedWebp } from '../test/pictures.js';
 
 const TEN_MB = 10_485_760;
@@ -178,7 +178,8 @@ test('a device that synced and went offline opens a 10 MB scan that it never vie
   const attach = (name, bytes) => addAttachment(alex.vault, alex.ids[0], { bytes, mime: 'application/pdf', name });
   await attach('Deeds', pdfOf([1, 2, 3, 4].map(scannedPage), { size: TEN_MB }));
   await attach('Torn', join('%PDF-1.7 and nothing more'));
-  for (let count = 2; count < 9; count += 1) await attach(`Receipt ${count}`, pdfOf([{ text: 'Paid' }]));
+  await attach('Japanese', pdfOf([japanesePage('90ms-RKSJ-H', '\x90\x85'), japanesePage('EUC-H', '\xbf\xe5')]));
+  for (let count = 3; count < 9; count += 1) await attach(`Receipt ${count}`, pdfOf([{ text: 'Paid' }]));
   const page = await openPhone(alex, { deviceScaleFactor: 2 });
 
   await tap(page, /^Water valve/);
@@ -192,6 +193,9 @@ test('a device that synced and went offline opens a 10 MB scan that it never vie
   await tap(page, 'Back', row('Torn'));
   await expect(page.getByRole('heading', { name: 'This file cannot be shown' })).toBeVisible();
   await screenshot(page, 'files-torn');
+  await tap(page, 'Back', row('Japanese'));
+  await expect(page.getByRole('group', { name: 'Page 1 of 2' })).toHaveText('水');
+  await expect(page.getByRole('alert')).toContainText('Some of this PDF cannot be shown');
   await tap(page, 'Back');
 
   const noise = jpeg.encode({ data: randomBytes(4400 * 800 * 4), height: 800, width: 4400 }, 100).data;

@@ -20,17 +20,17 @@ const assemble = (objects, padding) => {
   );
 };
 
-// Each page is `{ text }` or `{ image }`. `script` asks to be run on opening, and `size` pads the file to that length.
+// Each page is `{ text, font }` or `{ image }`. `script` asks to be run on opening, and `size` pads the file to that length.
 const pdfOf = (pages, { script, size } = {}) => {
   const first = (index) => 3 + index * 3;
   const objects = [
     `<< /Type /Catalog /Pages 2 0 R ${script ? `/OpenAction << /S /JavaScript /JS (${script}) >>` : ''} >>`,
     `<< /Type /Pages /Count ${pages.length} /Kids [${pages.map((_, index) => `${first(index)} 0 R`).join(' ')}] >>`,
-    ...pages.flatMap(({ image, text }, index) => [
+    ...pages.flatMap(({ font, image, text }, index) => [
       `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 612 792] /Contents ${first(index) + 1} 0 R
         /Resources << /${image ? 'XObject' : 'Font'} << /R ${first(index) + 2} 0 R >> >> >>`,
       stream('', image ? '612 0 0 792 0 0 cm /R Do' : `BT /R 36 Tf 60 700 Td (${text}) Tj ET`),
-      image ?? '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
+      image ?? font ?? '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
     ]),
   ];
 
@@ -64,4 +64,12 @@ const faxedPage = () => ({
   ),
 });
 
-export { faxedPage, pdfOf, scannedPage };
+// Text in a font that is not embedded, so that reading it takes the character map named by `encoding`.
+const japanesePage = (encoding, text) => ({
+  font: `<< /Type /Font /Subtype /Type0 /BaseFont /HeiseiMin-W3 /Encoding /${encoding} /DescendantFonts [
+    << /Type /Font /Subtype /CIDFontType0 /BaseFont /HeiseiMin-W3 /FontDescriptor << /FontName /HeiseiMin-W3 /Flags 6 >>
+    /CIDSystemInfo << /Registry (Adobe) /Ordering (Japan1) /Supplement 2 >> >> ] >>`,
+  text,
+});
+
+export { faxedPage, japanesePage, pdfOf, scannedPage };
