@@ -84,6 +84,7 @@ const family = {
   },
 
   members: {
+    active: 'In the household',
     asking: (email) => `Pending · ${email}`,
     former: 'Former members',
     formerCaption: 'See which secrets they could read',

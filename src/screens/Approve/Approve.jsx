@@ -3,6 +3,7 @@ import React, { useState } from 'react';
 
 import { Banner, Button, Empty, Screen, Spinner, Text, useAttempt, useConfirm, useToast } from '../../components';
 import { CheckWords } from '../../components/CheckWords';
+import { useLeaveScreen } from '../../components/hooks/useLeaveScreen';
 import { useMemberList } from '../../components/hooks/useMemberList';
 import { RoleChoice } from '../../components/RoleChoice';
 import { GLYPH } from '../../modules/icons';
@@ -11,10 +12,11 @@ import { vault } from '../../store';
 
 const { approve } = TEXT.family;
 
-const Approve = ({ navigation, route }) => {
+const Approve = ({ route }) => {
   const { id } = route.params;
   const attempt = useAttempt();
   const confirm = useConfirm();
+  const leave = useLeaveScreen();
   const toast = useToast();
   const { error, value: list } = useMemberList({ watch: true });
   const [role, setRole] = useState('adult');
@@ -35,12 +37,12 @@ const Approve = ({ navigation, route }) => {
     if (!(await attempt(() => vault.approve(id, role))).ok) return;
 
     toast(approve.done(name));
-    navigation.goBack();
+    leave();
   };
 
   const handleDecline = async () => {
     if (!(await confirm({ ...approve.declining(name), danger: true }))) return;
-    if ((await attempt(() => vault.decline(id))).ok) navigation.goBack();
+    if ((await attempt(() => vault.decline(id))).ok) leave();
   };
 
   return (
@@ -71,6 +73,6 @@ const Approve = ({ navigation, route }) => {
   );
 };
 
-Approve.propTypes = { navigation: PropTypes.object.isRequired, route: PropTypes.object.isRequired };
+Approve.propTypes = { route: PropTypes.object.isRequired };
 
 export { Approve };

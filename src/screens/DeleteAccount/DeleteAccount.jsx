@@ -7,7 +7,7 @@ import { Facts } from '../../components/Facts';
 import { useSignedIn } from '../../components/hooks/useSignedIn';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
-import { wipeOutgoing } from '../../services/outgoing';
+import { wipeTemporary } from '../../services/temporary';
 import { selectHousehold, vault } from '../../store';
 import { selectIsLastAdmin, selectIsShared } from '../../store/family';
 
@@ -26,7 +26,7 @@ const DeleteAccount = ({ navigation }) => {
 
   const handleDelete = async () => {
     if (!(await signedIn()) || !(await confirm({ ...deletion.confirm, danger: true })) || !(await unlock())) return;
-    if ((await attempt(() => vault.deleteAccount())).ok) wipeOutgoing();
+    if ((await attempt(() => vault.deleteAccount())).ok) wipeTemporary();
   };
 
   return (

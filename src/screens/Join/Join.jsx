@@ -8,7 +8,7 @@ import { Banner, Empty, Screen, useAttempt } from '../../components';
 import { useFetched } from '../../components/hooks/useFetched';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
-import { defaultServer } from '../../services/server';
+import { defaultServer } from '../../services/defaultServer';
 import { selectAccount, selectHousehold, selectJoining, vault } from '../../store';
 import { selectIsShared } from '../../store/family';
 
@@ -25,14 +25,13 @@ const Join = ({ route }) => {
 
   const offline = error?.reason === 'offline' && <Banner error glyph={GLYPH.offline} title={join.offline} />;
 
-  // Without a connection the banner says so, and goes by itself once there is one.
-  const send = (command, onError) =>
-    attempt(command, {
-      onError: (message, { reason }) => {
-        if (reason === 'offline') reload();
-        onError(reason === 'offline' ? join.offline : message, reason);
-      },
+  // Whatever the outcome, it may be news about the connection.
+  const send = async (command, onError) => {
+    await attempt(command, {
+      onError: (message, { reason }) => onError(reason === 'offline' ? join.offline : message, reason),
     });
+    reload();
+  };
 
   if (shared)
     return (

@@ -40,7 +40,8 @@ const Member = ({ navigation, route }) => {
 
   const handleRemove = async () => {
     if (!(await confirm({ ...words.removing(name), danger: true }))) return;
-    if ((await attempt(() => removeMember(id))).ok) navigation.replace('exposed', { id });
+    const { ok } = await attempt(() => removeMember(id));
+    if (ok && navigation.isFocused()) navigation.replace('exposed', { id });
   };
 
   if (!role)

@@ -63,6 +63,7 @@ const Members = ({ navigation }) => {
         </Section>
       )}
       <View>
+        {pending.length > 0 && <Section title={words.active} />}
         {members.map(({ id, name, role }) => (
           <Row
             {...opening('member', id)}

@@ -3,6 +3,7 @@ import React from 'react';
 import { useSelector } from 'react-redux';
 
 import { Banner, Button, Empty, Screen, useAttempt, useConfirm, useMenu, useToast } from '../../components';
+import { useLeaveScreen } from '../../components/hooks/useLeaveScreen';
 import { RecordParts } from '../../components/RecordParts';
 import { GLYPH } from '../../modules/icons';
 import { audienceOf, titleOf } from '../../modules/items';
@@ -21,6 +22,7 @@ const Refused = ({ navigation, route }) => {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const menu = useMenu();
+  const leave = useLeaveScreen();
   const toast = useToast();
   const { member } = useSelector(selectAccount);
   const household = useSelector(selectHousehold);
@@ -48,12 +50,12 @@ const Refused = ({ navigation, route }) => {
     if (!category || !(await attempt(() => vault.refile(id, category.id))).ok) return;
 
     toast(words.refiled(TEXT.common.categoryName(category)));
-    navigation.goBack();
+    leave();
   };
 
   const handleDiscard = async () => {
     if (!(await confirm({ ...words.discard, danger: true }))) return;
-    if ((await attempt(() => vault.discard(id))).ok) navigation.goBack();
+    if ((await attempt(() => vault.discard(id))).ok) leave();
   };
 
   return (

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { Banner, Button, Empty, Screen, Spinner, Text, useAttempt, useConfirm } from '../../components';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
-import { wipeOutgoing } from '../../services/outgoing';
+import { wipeTemporary } from '../../services/temporary';
 import { selectAccount, selectJoining, selectStage, selectSync, vault } from '../../store';
 import { findLosses } from '../../store/sync';
 
@@ -14,7 +14,7 @@ const { signOut: words, ways } = TEXT.sync;
 const SignOut = ({ navigation }) => {
   const attempt = useAttempt();
   const confirm = useConfirm();
-  const { phraseConfirmed } = useSelector(selectAccount);
+  const { email, phraseConfirmed } = useSelector(selectAccount);
   const joining = useSelector(selectJoining);
   const stage = useSelector(selectStage);
   const settled = useSelector((state) => selectSync(state).status === 'synced');
@@ -35,7 +35,7 @@ const SignOut = ({ navigation }) => {
 
   const handleSignOut = async () => {
     if (risky && !(await confirm({ ...words.confirm, danger: true }))) return;
-    if ((await attempt(() => vault.signOut())).ok) wipeOutgoing();
+    if ((await attempt(() => vault.signOut())).ok) wipeTemporary();
   };
 
   return (
@@ -72,6 +72,11 @@ const SignOut = ({ navigation }) => {
       {risky && stage === 'ready' && (
         <Button accent glyph={GLYPH.backup} onPress={() => navigation.navigate('backup')}>
           {ways.backup}
+        </Button>
+      )}
+      {email && stage === 'no-household' && (
+        <Button plain small onPress={() => navigation.navigate('deleteAccount')}>
+          {TEXT.family.deletion.title}
         </Button>
       )}
     </Screen>

@@ -1,10 +1,12 @@
 import PropTypes from 'prop-types';
 import React from 'react';
+import { Pressable } from 'react-native';
 
 import { Card, Icon, Text, Touch, View } from '../../../components';
 import { Value } from '../../../components/FieldValue/components/Value';
 import { useReveal } from '../../../components/itemHooks';
 import { Masked } from '../../../components/Masked';
+import { GLYPH } from '../../../modules/icons';
 import { TEXT } from '../../../modules/strings';
 import { useTheme } from '../../../theme';
 import { style } from '../Conflict.style';
@@ -30,13 +32,13 @@ const Side = ({ author, chosen, pair, side, onChoose }) => {
             {`${conflict[side]} · ${author}`}
           </Text>
         </View>
-        {onChoose && <Icon glyph={chosen ? 'radiobox-marked' : 'radiobox-blank'} />}
+        {onChoose && <Icon glyph={chosen ? GLYPH.chosen : GLYPH.unchosen} />}
       </Heading>
-      <View style={style.value}>
+      <Pressable accessible={false} tabIndex={-1} onPress={onChoose} style={style.value}>
         {!part && <Text muted>{conflict.empty}</Text>}
         {part?.secret && !revealed && <Masked label={label} onPress={() => setRevealed(true)} />}
         {part && (!part.secret || revealed) && <Value field={part} />}
-      </View>
+      </Pressable>
     </Card>
   );
 };

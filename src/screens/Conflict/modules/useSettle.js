@@ -12,6 +12,8 @@ const useSettle = (copy) => {
     if (!(await attempt(command)).ok) return;
 
     toast(message);
+    if (!navigation.isFocused()) return;
+
     navigation.dispatch((state) => {
       const routes = state.routes.slice(0, -1).flatMap((route) => {
         if (route.params?.id !== copy.id || survivor === copy.id) return route;
