@@ -1,24 +1,8 @@
+import { hands } from './support/hands.js';
 import { addAttachment, expect, expectAccessible, screenshot, setOffline, synced, test } from './support/index.js';
 import { shiftDay, today } from '../src/modules/days.js';
 
 const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
-
-const hands = (page) => {
-  const button = (name) => page.getByRole('button', { exact: true, name });
-  const box = (name) => page.getByRole('textbox', { exact: true, name });
-
-  return {
-    box,
-    button,
-    clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
-    search: (query) => page.getByRole('searchbox').fill(query),
-    sees: (text) => expect(page.getByText(text, { exact: true }).filter({ visible: true }).first()).toBeVisible(),
-    seesHeading: (name) => expect(page.getByRole('heading', { exact: true, name })).toBeVisible(),
-    tap: async (...names) => {
-      for (const name of names) await button(name).last().click();
-    },
-  };
-};
 
 const dataOf = async ({ vault }, title) => {
   const find = () => Object.values(vault.getRecords()).find(({ data }) => data?.title === title)?.data;
