@@ -51,7 +51,7 @@ test('acceptance 5 and 6: offline edits reach a second member, and two to one it
   await first.tap(/^Home Wi-Fi \(conflict copy\)/);
   await screenshot(pages[0], 'sync-notice');
   await first.tap('Review');
-  await expect(first.button('Choose a version for 2 fields')).toBeDisabled();
+  await expect(first.button('2 left to choose')).toBeDisabled();
   await expect(pages[0].getByText(/from-(alex|robin)/)).toHaveCount(0);
 
   await first.tap('Show Password: Conflict copy');

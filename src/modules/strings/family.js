@@ -173,7 +173,6 @@ const family = {
       title: 'Replace your identity?',
     },
     seen: (moment) => `Last seen ${moment}`,
-    signOut: 'Sign out',
     signOutLabel: (name) => `Sign out ${name}`,
     signingOut: (name) => ({
       action: 'Sign out',

@@ -158,7 +158,7 @@ const sync = {
   conflict: {
     both: 'Keep both',
     by: (name, moment) => `${name}, ${moment}`,
-    choose: (amount) => `Choose a version for ${amount} ${amount === 1 ? 'field' : 'fields'}`,
+    choose: (amount) => `${amount} left to choose`,
     copy: 'Conflict copy',
     deleteCopy: 'Delete this copy',
     empty: 'Empty',

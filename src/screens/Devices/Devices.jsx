@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import {
   Banner,
   Button,
+  IconButton,
   Row,
   Screen,
   Section,
@@ -59,11 +60,14 @@ const Devices = ({ navigation }) => {
             caption={device.current ? words.current : words.seen(formatMoment(device.lastSeenAt))}
             glyph={GLYPH.device}
             key={device.id}
+            lines={0}
             right={
               !device.current && (
-                <Button label={words.signOutLabel(device.name)} outlined small onPress={() => handleSignOut(device)}>
-                  {words.signOut}
-                </Button>
+                <IconButton
+                  glyph={GLYPH.signOut}
+                  label={words.signOutLabel(device.name)}
+                  onPress={() => handleSignOut(device)}
+                />
               )
             }
             title={device.name}

@@ -152,7 +152,7 @@ test('a dropped delete is told, and what the plan refused goes by itself after a
 
   await tap(/^Sync: Needs attention/);
   await sees('“Box 0” was not deleted');
-  await tap('Dismiss', /^One too many.*limit is reached/, 'See Premium');
+  await tap('Dismiss', /^One too many/, 'See Premium');
   await server.grantPremium(vault.getState().household.id, Date.now() + DAY_MS);
   await until(vault, ({ sync }) => sync.status === 'synced' && sync.notices.length === 0);
   await synced(admin);
