@@ -10,14 +10,20 @@ import { useBusy } from '../hooks/useBusy';
 import { Screen } from '../Screen';
 
 // Makes this device's identity, which moves the app on to its next stage.
-const NameForm = ({ text = TEXT.account.name.text, onBack }) => {
+const NameForm = ({ deviceOnly, onBack }) => {
   const [name, setName] = useState('');
   const [error, setError] = useState();
 
   const [handleSubmit, busy] = useBusy(async () => {
     if (!nameSchema.safeParse(name.trim()).success) return setError(TEXT.account.name.error);
 
-    await vault.startIdentity({ name: name.trim() }).catch((failure) => setError(TEXT.common.problem(failure)));
+    try {
+      // A sign-in that was left half way would otherwise give this identity an account on the server.
+      if (deviceOnly) await vault.signOut();
+      await vault.startIdentity({ name: name.trim() });
+    } catch (failure) {
+      setError(TEXT.common.problem(failure));
+    }
   });
 
   return (
@@ -27,7 +33,7 @@ const NameForm = ({ text = TEXT.account.name.text, onBack }) => {
           {TEXT.common.continue}
         </Button>
       }
-      subtitle={text}
+      subtitle={deviceOnly ? TEXT.account.deviceOnly : TEXT.account.name.text}
       title={TEXT.account.name.title}
       onBack={onBack}
     >
@@ -45,6 +51,6 @@ const NameForm = ({ text = TEXT.account.name.text, onBack }) => {
   );
 };
 
-NameForm.propTypes = { text: PropTypes.string, onBack: PropTypes.func };
+NameForm.propTypes = { deviceOnly: PropTypes.bool, onBack: PropTypes.func };
 
 export { NameForm };

@@ -80,8 +80,12 @@ test('a new user names their own server, signs in and creates a household that s
   });
 });
 
-test('a vault can start with no account and no server', async () => {
-  await renderApp({ fresh: true });
+test('a vault can start with no account, even after a sign-in that was left half way', async () => {
+  const { server } = await renderApp({ fresh: true, online: true });
+  await press('Sign in with email');
+  await enterCode(server, 'alex@example.com');
+  await heading('What is your name?');
+  await press('Back');
 
   await press('Use on this device only');
   await press('Continue');
