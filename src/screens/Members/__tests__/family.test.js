@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 
 import { synced, until } from '../../../../test/household';
@@ -32,7 +32,7 @@ test('a link leads someone with a vault of their own through joining, and their 
   const { code } = await admin.invite();
   const url = appLink({ code, server: server.url });
 
-  await act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
+  Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url }));
   await tap('Sign in to join');
   await signInAs('robin@example.com');
   await tap('Join');
