@@ -81,6 +81,23 @@ const createPerson = (server, name = 'Sam') => {
       return this.call(`GET /sync?${new URLSearchParams({ since: 0, ...query })}`);
     },
 
+    async pullAll() {
+      const records = [];
+      let page = { cursor: 0, more: true };
+
+      while (page.more) {
+        page = await this.must(`GET /sync?since=${page.cursor}`);
+        records.push(...page.records);
+      }
+
+      return { ...page, records };
+    },
+
+    // Sends one operation that is exempt from the plan.
+    async force(...writes) {
+      return (await this.must('POST /sync', { operations: [{ exempt: true, writes }] })).results[0];
+    },
+
     // Sends one operation and gives its result.
     async write(...writes) {
       return (await this.must('POST /sync', { operations: [{ writes }] })).results[0];
@@ -90,4 +107,6 @@ const createPerson = (server, name = 'Sam') => {
   return person;
 };
 
-export { createPerson, newId, randomBase64 };
+const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+export { createPerson, newId, randomBase64, times };

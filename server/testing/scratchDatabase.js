@@ -30,9 +30,18 @@ const createScratchSchema = async (databaseUrl) => {
   const url = new URL(databaseUrl);
 
   url.searchParams.set('options', `-c search_path=${schema}`);
+  url.searchParams.set('application_name', schema);
   await runOnce(databaseUrl, `create schema ${schema}`);
 
-  return { drop: () => runOnce(databaseUrl, `drop schema ${schema} cascade`), url: url.href };
+  return {
+    cutConnections: () =>
+      runOnce(
+        databaseUrl,
+        `select pg_terminate_backend(pid) from pg_stat_activity where application_name = '${schema}'`,
+      ),
+    drop: () => runOnce(databaseUrl, `drop schema ${schema} cascade`),
+    url: url.href,
+  };
 };
 
 const openScratchDatabase = async (databaseUrl) => {
