@@ -64,6 +64,8 @@ const putBlob = async (context, call) => {
   try {
     await context.blobs.put(name, verified(body.iterator({ destroyOnReturn: false }), row), row.blobSize);
   } catch (error) {
+    // What is left of the body would otherwise block the connection's next request.
+    body.resume();
     await removeLitter(context, [name]);
     throw error;
   }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { insertAll } from '../database/chunks.js';
-import { TABLES } from '../database/migrate.js';
+import { inKeyOrder, TABLES } from '../database/tables.js';
 
 const PAGE = 100;
 
@@ -10,7 +10,7 @@ const LEFT_BEHIND = ['codes', 'counters', 'invites', 'litter'];
 
 async function* pagesOf(db, table) {
   const key = TABLES[table];
-  const ordered = key.reduce((query, column) => query.orderBy(column), db.selectFrom(table).selectAll().limit(PAGE));
+  const ordered = inKeyOrder(db, table).limit(PAGE);
   const after = (row) => sql`(${sql.join(key.map(sql.ref))}) > (${sql.join(key.map((column) => row[column]))})`;
 
   for (let rows = await ordered.execute(); rows.length; rows = await ordered.where(after(rows.at(-1))).execute()) {

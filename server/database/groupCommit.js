@@ -1,5 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
+const BATCH = 64;
+
 // Jobs that arrive together share one transaction, and so one wait for the disk. None is answered before it commits.
 const createGroupCommit = (db, { rollBack, run }) => {
   let queue = [];
@@ -31,7 +33,8 @@ const createGroupCommit = (db, { rollBack, run }) => {
   };
 
   const drain = async () => {
-    await setImmediate();
+    // One more turn for as long as the last one brought more jobs.
+    for (let size = 0; size < queue.length && queue.length < BATCH; await setImmediate()) size = queue.length;
 
     const batch = queue;
     queue = [];

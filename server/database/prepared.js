@@ -17,7 +17,7 @@ const prepared = (build) => {
     const query = compiled.get(adapter.constructor);
     const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
 
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    return (await db.executeQuery({ parameters, query: query.query, queryId: query.queryId, sql: query.sql })).rows;
   };
 };
 

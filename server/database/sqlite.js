@@ -12,6 +12,7 @@ const openSqlite = (source) => {
   // On macOS a plain fsync stops at the drive's cache.
   handle.pragma('fullfsync = ON');
   handle.pragma('secure_delete = ON');
+  handle.pragma('temp_store = MEMORY');
 
   const statements = new BoundedMap(200);
   const prepare = (text) => statements.get(text) ?? statements.set(text, handle.prepare(text)).get(text);

@@ -55,13 +55,9 @@ const registerApi = (app, context) => {
         request.caller = await identify(context, needs, request);
       },
       handler: async (request, reply) => {
-        const call = {
-          ...request.caller,
-          id: url.includes(':id') ? parse(id, request.params.id, 'id') : undefined,
-          input: schema && parse(schema, request[source] ?? {}, source),
-          reply,
-          request,
-        };
+        const call = Object.assign(request.caller, { reply, request });
+        if (url.includes(':id')) call.id = parse(id, request.params.id, 'id');
+        if (schema) call.input = parse(schema, request[source] ?? {}, source);
 
         return (await handle(context, call)) ?? {};
       },

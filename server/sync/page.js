@@ -1,5 +1,5 @@
 import { markOf } from './commits.js';
-import { COLUMNS, toEnvelope } from './rows.js';
+import { AS_JSON } from './rows.js';
 import { LIMITS } from '../../protocol/limits.js';
 import { canSee, isAdmin, visibleCategories } from '../../protocol/roster.js';
 import { prepared } from '../database/prepared.js';
@@ -50,21 +50,23 @@ const readRecords = async (db, range, categories) => {
   const cursor = more ? sizes[cut - 1].seq : range.until;
   const rows = sizes.length
     ? await visible({ ...range, until: cursor })
-        .select(COLUMNS)
+        .select(AS_JSON)
         .execute()
     : [];
 
-  return { records: rows.map(toEnvelope), cursor, more };
+  return { records: rows.map(({ json }) => json).join(), cursor, more };
 };
 
-// Everything is bounded by the sequence number, and filtered by the head, that were read together before it.
-// A row that changes meanwhile takes a later number, and so comes with the next pull.
+// Gives JSON text. Everything is bounded by the sequence number, and filtered by the head, that were read together
+// before it. A row that changes meanwhile takes a later number, and so comes with the next pull.
 const readPage = async ({ db, now }, { head, household }, member, { roster = 0, since }) => {
   const range = { household: household.id, member, since, until: household.seq };
   const admin = isAdmin(head, member);
+  const { cursor, more, records } = await readRecords(db, range, visibleCategories(head, member));
 
-  return {
-    ...(await readRecords(db, range, visibleCategories(head, member))),
+  const rest = {
+    cursor,
+    more,
     mark: markOf(household),
     now: now(),
     head: head.hash,
@@ -78,6 +80,8 @@ const readPage = async ({ db, now }, { head, household }, member, { roster = 0, 
     missingGrants: admin && household.grantsMissing ? await missingGrants(db, head) : [],
     pending: admin ? (await countJoins(db, range))[0].count : 0,
   };
+
+  return `{"records":[${records}],${JSON.stringify(rest).slice(1)}`;
 };
 
 export { readPage };

@@ -6,6 +6,8 @@ import { insist } from '../Refusal.js';
 
 const pull = async (context, call) => {
   const { roster, seen, since, wait } = call.input;
+  call.reply.type('application/json');
+
   const watcher = wait ? context.wakeups.watch(call.household, wait * 1000) : undefined;
   if (watcher) call.reply.raw.once('close', watcher.end);
 
@@ -21,7 +23,7 @@ const pull = async (context, call) => {
       if (hasNews || !watcher || watcher.ended) return await readPage(context, view, call.member, call.input);
 
       await watcher.sleep();
-      if (call.reply.raw.destroyed) return undefined;
+      if (call.reply.raw.destroyed) return '{}';
       // The device may have been signed out while it waited.
       await authenticate(context, call.token);
     }

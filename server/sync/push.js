@@ -31,7 +31,7 @@ const applyOperations = async ({ now, settings }, change, member, operations) =>
 
   const results = operations.map((operation) => {
     const { attachments, bytes, items } = household;
-    const { changes, totals, ...refusal } = judge(operation, {
+    const { changes, reason, total, totals } = judge(operation, {
       before,
       head,
       member,
@@ -39,11 +39,13 @@ const applyOperations = async ({ now, settings }, change, member, operations) =>
       storageBytes: settings.storageBytes,
       totals: { attachments, bytes, items },
     });
-    if (!changes) return { ...refusal, status: REFUSALS[refusal.reason] };
+    if (reason) return { reason, status: REFUSALS[reason], total };
 
     for (const write of changes) {
-      const row = { ...write.row, at: isReencryption(write) ? write.old.at : at, seq: nextSeq() };
+      const { row } = write;
 
+      row.at = isReencryption(write) ? write.old.at : at;
+      row.seq = nextSeq();
       before.put(row);
       written.set(row.id + row.category, row);
       dropsBlob ||= Boolean(write.old?.blobHash) && write.old.blobHash !== row.blobHash;
@@ -53,7 +55,7 @@ const applyOperations = async ({ now, settings }, change, member, operations) =>
     return { seq: Math.max(...operation.writes.map(({ row }) => before.get(row.id, row.category).seq)) };
   });
 
-  await saveRows(db, household.id, [...written.values()]);
+  await saveRows(db, [...written.values()]);
   if (dropsBlob) await freeBlobs(change);
 
   return results;
@@ -62,7 +64,7 @@ const applyOperations = async ({ now, settings }, change, member, operations) =>
 const push = async (context, call) => {
   const operations = call.input.operations.map(({ exempt, writes }) => ({
     exempt,
-    writes: writes.map(({ base, envelope }) => ({ base, row: toRow(envelope) })),
+    writes: writes.map(({ base, envelope }) => ({ base, row: toRow(call.household, envelope) })),
   }));
 
   const { household, results } = await changeAsMember(context, call, async (change) => {

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { chunks } from '../database/chunks.js';
 import { prepared } from '../database/prepared.js';
 
@@ -7,28 +9,33 @@ const SUMMARY = [...HEADER, 'keyId', 'seq', 'at', 'chars'];
 const COLUMNS = [...SUMMARY, 'body'];
 const KEY = ['household', 'id', 'category'];
 
-const toRow = ({ blob, ...fields }) => ({
-  ...fields,
-  blobHash: blob?.sha256 ?? null,
-  blobSize: blob?.size ?? null,
-  chars: fields.body.length,
+// `at` and `seq` are filled in when the write is accepted.
+const toRow = (household, envelope) => ({
+  household,
+  format: envelope.format,
+  category: envelope.category,
+  kind: envelope.kind,
+  id: envelope.id,
+  parent: envelope.parent,
+  version: envelope.version,
+  writeId: envelope.writeId,
+  keyId: envelope.keyId,
+  state: envelope.state,
+  blobSize: envelope.blob?.size ?? null,
+  blobHash: envelope.blob?.sha256 ?? null,
+  body: envelope.body,
+  chars: envelope.body.length,
+  at: null,
+  seq: null,
 });
 
-const toEnvelope = (row) => ({
-  format: row.format,
-  category: row.category,
-  kind: row.kind,
-  id: row.id,
-  parent: row.parent,
-  version: row.version,
-  writeId: row.writeId,
-  keyId: row.keyId,
-  state: row.state,
-  blob: row.blobHash && { size: row.blobSize, sha256: row.blobHash },
-  body: row.body,
-  seq: row.seq,
-  at: row.at,
-});
+// A row as a pull sends it. The database writes the JSON, which is several times quicker than making an object of each
+// row first. Nothing needs escaping: the schemas let in only digits, hex, base64 and fixed words.
+const AS_JSON = sql`'{"format":' || format || ',"category":"' || category || '","kind":"' || kind || '","id":"' || id
+  || '","parent":' || coalesce('"' || parent || '"', 'null') || ',"version":' || version
+  || ',"writeId":"' || "writeId" || '","keyId":"' || "keyId" || '","state":"' || state
+  || '","blob":' || coalesce('{"size":' || "blobSize" || ',"sha256":"' || "blobHash" || '"}', 'null')
+  || ',"seq":' || seq || ',"at":' || at || ',"body":"' || body || '"}'`.as('json');
 
 const summaries = (db, household) => db.selectFrom('records').select(SUMMARY).where('household', '=', household);
 const findById = prepared((db, { household, id }) => summaries(db, household).where('id', '=', id));
@@ -64,10 +71,10 @@ const upsertOne = prepared((db, row) =>
   ),
 );
 
-const saveRows = async (db, household, rows) => {
-  for (const chunk of chunks(rows.map((row) => ({ ...row, household })))) {
+const saveRows = async (db, rows) => {
+  for (const chunk of chunks(rows)) {
     await (chunk.length === 1 ? upsertOne(db, chunk[0]) : upsert(db, chunk).execute());
   }
 };
 
-export { COLUMNS, HEADER, loadSummaries, saveRows, toEnvelope, toRow };
+export { AS_JSON, HEADER, loadSummaries, saveRows, toRow };

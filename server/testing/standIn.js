@@ -6,7 +6,7 @@ import { openScratchDatabase } from './scratchDatabase.js';
 import { grantPremium } from '../billing/premium.js';
 import { createContext } from '../context.js';
 import { insertAll } from '../database/chunks.js';
-import { TABLES } from '../database/migrate.js';
+import { inKeyOrder, TABLES } from '../database/tables.js';
 import { createApp } from '../http/createApp.js';
 import { Refusal } from '../Refusal.js';
 import { readSettings } from '../settings.js';
@@ -47,7 +47,7 @@ const createStandIn = async ({ blobs, codes = ANY_CODE, databaseUrl, now, report
   const snapshot = () =>
     database.transact(async (db) => {
       const tables = {};
-      for (const table of Object.keys(TABLES)) tables[table] = await db.selectFrom(table).selectAll().execute();
+      for (const table of Object.keys(TABLES)) tables[table] = await inKeyOrder(db, table).execute();
 
       return { files: new Map(files), tables };
     });
