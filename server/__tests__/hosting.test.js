@@ -58,7 +58,7 @@ test('a public server mails its codes, logs no secret, limits each address and t
       const codeFor = () => /\b\d{6}\b/.exec(smtp.mails.at(-1).body.split('\r\n\r\n')[1])[0];
       const admin = createPerson({ codeFor, url: server.url });
 
-      expect(await admin.must('GET /health')).toEqual({ local: false, ok: true, printsCodes: false });
+      expect(await admin.must('GET /health')).toEqual({ local: false, ok: true, printsCodes: false, stores: [] });
       await admin.verifyEmail();
       expect(smtp.mails).toMatchObject([
         { mailFrom: { address: 'no-reply@vault.example.org' }, rcptTo: [{ address: admin.email }] },

@@ -21,10 +21,15 @@ import { uploadHousehold } from '../households/upload.js';
 import { pull } from '../sync/pull.js';
 import { push } from '../sync/push.js';
 
-const health = async ({ db, settings }) => {
+const health = async ({ db, settings, stores }) => {
   await db.selectFrom('households').select('id').limit(1).execute();
 
-  return { ok: true, local: !settings.publicUrl, printsCodes: !settings.smtpUrl };
+  return {
+    ok: true,
+    local: !settings.publicUrl,
+    printsCodes: !settings.smtpUrl,
+    stores: Object.keys(stores).filter((name) => stores[name]),
+  };
 };
 
 // `needs` is nothing, a token, an account (a proved token) or, by default, an account and a household's id.
