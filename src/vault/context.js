@@ -68,7 +68,6 @@ const emptyStatus = () => ({
   rotationDue: true,
   stuck: new WeakSet(),
   sweepDue: true,
-  transfers: {},
   waits: new Map(),
 });
 

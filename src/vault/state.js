@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 
+import { transfersOf } from './files/states.js';
 import { reviewOutbox } from './outbox/review.js';
 import { planOf } from './plan.js';
 import { householdCategory, intendedHead } from './roster/intents.js';
@@ -92,7 +93,7 @@ const stateOf = (vault) => ({
   removed: vault.meta.removed,
   stage: stageOf(vault),
   sync: syncOf(vault),
-  transfers: vault.status.transfers,
+  transfers: transfersOf(vault),
 });
 
 // Tells listeners, if anything has changed. Parts that did not change keep their identity.

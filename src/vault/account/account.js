@@ -27,6 +27,14 @@ const markerOf = (vault) => {
   };
 };
 
+// The open poll hears of the erasure first, and stopping sync would cut off this request's own answer.
+const requestErasure = (vault, path, body) => {
+  const answer = request(vault, 'DELETE', path, { body });
+  vault.erasing = answer.catch(() => {});
+
+  return answer;
+};
+
 const syncNow = async (vault, options) => {
   const { account, joining, roster } = vault.meta;
 
@@ -49,7 +57,7 @@ const eraseServerCopy = async (vault) => {
   await syncNow(vault, { everything: true });
   if (!isAlone(vault)) throw new VaultError('not-alone');
 
-  await request(vault, 'DELETE', '/household', { body: { marker: markerOf(vault) } });
+  await requestErasure(vault, '/household', { marker: markerOf(vault) });
 };
 
 const setSync = async (vault, enabled, { erase } = {}) => {
@@ -104,7 +112,7 @@ const farewell = async (vault) => {
 const deleteAccount = async (vault) => {
   if (vault.meta.account.email) {
     await syncText(vault);
-    await request(vault, 'DELETE', '/account', { body: await farewell(vault) });
+    await requestErasure(vault, '/account', await farewell(vault));
   }
   await wipe(vault);
 };

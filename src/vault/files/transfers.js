@@ -10,11 +10,6 @@ const PROGRESS_STEPS = 50;
 // Every other file would fail in the same way.
 const STOPPING = ['disk-full', 'offline'];
 
-const show = (vault) => {
-  vault.status.transfers = transfersOf(vault);
-  publish(vault);
-};
-
 const transfer = async (vault, { blob, id }, direction) => {
   const { full, moving } = trafficOf(vault);
   const address = addressOf(vault, `/attachments/${id}`);
@@ -25,7 +20,7 @@ const transfer = async (vault, { blob, id }, direction) => {
     if (moving.get(id)?.progress === progress) return;
 
     moving.set(id, { progress, state: `${direction}ing` });
-    show(vault);
+    publish(vault);
   };
 
   full.delete(id);
@@ -55,7 +50,7 @@ const transfer = async (vault, { blob, id }, direction) => {
 
 const finish = (vault, { id }) => {
   trafficOf(vault).moving.delete(id);
-  show(vault);
+  publish(vault);
 };
 
 const fetchFile = async (vault, attachment) => {
@@ -125,7 +120,7 @@ const transferAll = (vault, { asked, everything = false } = {}) => {
       // Asked before each file, since the phone can leave Wi-Fi half way through.
       trafficOf(vault).metered = !everything && attachmentsOf(vault).length > 0 && (await vault.ports.isMetered());
       await sweepFiles(vault);
-      show(vault);
+      publish(vault);
 
       const next = nextTransfer(vault, tried);
       if (!next || !isConnected(vault) || STOPPING.includes(failure?.reason)) break;
@@ -150,7 +145,7 @@ const readFile = async (vault, file) => {
 
     const gone = (await forgetIfLost(vault, name)) || (await dropIfDamaged(vault, name));
     if (!gone) throw new VaultError('damaged');
-    show(vault);
+    publish(vault);
     vault.onChange?.();
   }
 

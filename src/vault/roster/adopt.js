@@ -1,6 +1,6 @@
 import { storedChain } from './chain.js';
 import { householdCategory } from './intents.js';
-import { canSee, isAdmin, visibleCategories } from '../../../protocol/roster.js';
+import { canSee, isAdmin, newestKey, visibleCategories } from '../../../protocol/roster.js';
 import { headOf, interrupt, NO_SYNC } from '../context.js';
 import { succeed } from '../identity/succeed.js';
 import { enqueue } from '../outbox/apply.js';
@@ -83,6 +83,11 @@ const adopt = async (vault, entries, heads, newKeys) => {
   const intents = vault.meta.intents.filter((id) => !after.categories[id]);
   if (!isAdmin(after, member)) intents.splice(0).forEach((id) => queues.set(id, []));
 
+  // Earlier pulls left out a category that has just opened, so they start again. A new key's grant comes with the next
+  // pull, and until then the key must not count as lost, or two admin devices would replace each other's for ever.
+  const awaitsKey = visible.some((id) => !keys.some(([keyId]) => keyId === newestKey(after, id)));
+  const catchUp = vault.meta.sync.enabled && (gained || awaitsKey) && { behind: true, ...(gained && { cursor: 0 }) };
+
   Object.assign(vault.status, { rotationDue: true, stuck: new WeakSet() });
   vault.status.waits.clear();
   vault.refusals.clear();
@@ -94,8 +99,7 @@ const adopt = async (vault, entries, heads, newKeys) => {
       intents,
       keys: Object.fromEntries(keys),
       roster,
-      // Earlier pulls left out a category that has just opened, so they start again.
-      sync: gained && vault.meta.sync.enabled ? { ...vault.meta.sync, behind: true, cursor: 0 } : vault.meta.sync,
+      sync: { ...vault.meta.sync, ...catchUp },
     },
     queues,
     refold: true,

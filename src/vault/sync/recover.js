@@ -26,8 +26,14 @@ const remedy = async (vault, error, epoch) => {
   }
   if (reason === 'erased' && isGenuine(headOf(vault), marker)) {
     const notice = { data: {}, id: marker.by, type: 'erased' };
+    await vault.erasing;
 
-    return settle(vault, epoch, () => stopSync(vault, { notices: [...vault.meta.notices, notice] }));
+    // Sync is off already if it was this device that asked.
+    return settle(
+      vault,
+      epoch,
+      () => vault.meta.sync.enabled && stopSync(vault, { notices: [...vault.meta.notices, notice] }),
+    );
   }
   if (reason === 'signed-out') {
     await vault.exclusive(() => {

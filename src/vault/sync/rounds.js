@@ -21,9 +21,9 @@ const stalled = (vault) => {
   return new VaultError('unavailable');
 };
 
-// Pulls until the device is up to date.
+// Pulls until the device is up to date. A change that interrupted the last pull is stored before the next one starts.
 const pullAll = async (vault, options) => {
-  for (let idle = 0; isConnected(vault); ) {
+  for (let idle = 0; await vault.exclusive(() => isConnected(vault)); ) {
     const { cursor } = vault.meta.sync;
     if (await attempt(vault, () => pull(vault, options))) return;
 

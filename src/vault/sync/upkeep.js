@@ -24,7 +24,7 @@ const extendRoster = async (vault) => {
     const { categories } = intendedHead(vault.meta);
 
     for (const id of Object.keys(draft.categories))
-      draft.categories[id].stale ||= id in categories && needsKey(vault, head, id);
+      draft.categories[id].stale ||= newestKey(draft, id) === newestKey(head, id) && needsKey(vault, head, id);
     for (const id of vault.meta.intents) draft.categories[id] ??= categories[id];
   });
 

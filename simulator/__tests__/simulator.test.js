@@ -1,0 +1,19 @@
+import { runSeed } from '../runSeed.js';
+
+const { TEST_DATABASE_URL: databaseUrl } = process.env;
+
+const expectClean = async (seed, options) => {
+  const { actions, error, faults, log } = await runSeed(seed, options);
+
+  expect(error && `${log.join('\n')}\n${error.stack}`).toBeUndefined();
+  expect([...actions.values()].reduce((sum, times) => sum + times)).toBeGreaterThanOrEqual(100);
+  expect(faults.size).toBeGreaterThan(2);
+};
+
+test.each([1, 2, 12, 15])('seed %i converges and loses nothing', (seed) => expectClean(seed), 180000);
+
+(databaseUrl ? test : test.skip)(
+  'a seed also runs clean on PostgreSQL (needs TEST_DATABASE_URL)',
+  () => expectClean(1, { databaseUrl }),
+  180000,
+);
