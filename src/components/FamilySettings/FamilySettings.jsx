@@ -7,7 +7,6 @@ import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectHousehold } from '../../store';
 import { selectIsAdmin, selectIsShared } from '../../store/family';
-import { AccountSettings } from '../AccountSettings';
 import { Section } from '../Section';
 import { Setting } from '../Setting';
 
@@ -23,25 +22,22 @@ const FamilySettings = () => {
   const names = household?.members.map(({ name }) => name).join(', ');
 
   return (
-    <>
-      <Section small title={settings.household}>
-        <Setting
-          caption={shared ? names : settings.inviteCaption}
-          glyph={GLYPH.members}
-          title={members.title}
-          onPress={isAdmin ? () => navigation.navigate('members') : undefined}
-        />
-        {isAdmin && (
-          <Setting glyph={GLYPH.roles} title={access.title} onPress={() => navigation.navigate('roleAccess')} />
-        )}
-        {shared ? (
-          <Setting glyph={GLYPH.remove} title={leave.title} onPress={handleLeave} />
-        ) : (
-          <Setting glyph={GLYPH.join} title={join.title} onPress={() => navigation.navigate('join')} />
-        )}
-      </Section>
-      <AccountSettings />
-    </>
+    <Section small title={settings.household}>
+      <Setting
+        caption={shared ? names : settings.inviteCaption}
+        glyph={GLYPH.members}
+        title={members.title}
+        onPress={isAdmin ? () => navigation.navigate('members') : undefined}
+      />
+      {isAdmin && (
+        <Setting glyph={GLYPH.roles} title={access.title} onPress={() => navigation.navigate('roleAccess')} />
+      )}
+      {shared ? (
+        <Setting glyph={GLYPH.remove} title={leave.title} onPress={handleLeave} />
+      ) : (
+        <Setting glyph={GLYPH.join} title={join.title} onPress={() => navigation.navigate('join')} />
+      )}
+    </Section>
   );
 };
 

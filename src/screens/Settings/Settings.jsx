@@ -3,6 +3,7 @@ import React from 'react';
 import { useSelector } from 'react-redux';
 
 import { Row, Screen, Text } from '../../components';
+import { AccountSettings } from '../../components/AccountSettings';
 import { DataSettings } from '../../components/DataSettings';
 import { FamilySettings } from '../../components/FamilySettings';
 import { LockSettings } from '../../components/LockSettings';
@@ -28,12 +29,13 @@ const Settings = ({ navigation }) => {
         title={name}
         onPress={signedIn ? undefined : () => navigation.navigate('signIn')}
       />
+      <FamilySettings />
       <SyncSettings />
       <LockSettings />
       <VaultSettings />
       <PlanSettings />
       <DataSettings />
-      <FamilySettings />
+      <AccountSettings />
       <Text caption center muted>
         {settings.privacy}
       </Text>

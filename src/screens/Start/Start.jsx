@@ -9,7 +9,7 @@ import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectAccount, selectJoining } from '../../store';
 
-const { start } = TEXT.account;
+const { start, welcome } = TEXT.account;
 
 const Start = ({ navigation }) => {
   const { name, signedIn } = useSelector(selectAccount);
@@ -47,6 +47,9 @@ const Start = ({ navigation }) => {
         onPress={handleJoin}
         style={style.choice}
       />
+      <Button plain small onPress={() => navigation.navigate('restore')}>
+        {welcome.restore}
+      </Button>
     </Screen>
   );
 };

@@ -1,1 +1,0 @@
-export { defaultServer } from './defaultServer';
