@@ -13,7 +13,7 @@ const wordsOn = async (page) => {
   return lines.allTextContents();
 };
 
-test('acceptance 2 and 11: a second account joins by link and is approved; the last admin stays one', async ({
+test('acceptance 2, acceptance 11: a second account joins by link and is approved; the last admin stays one', async ({
   openPhone,
   seed,
   server,

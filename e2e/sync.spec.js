@@ -11,7 +11,7 @@ const editWifi = async ({ box, seesHeading, tap }, values) => {
   await tap('Back');
 };
 
-test('acceptance 5 and 6: offline edits reach a second member, and two to one item are both kept', async ({
+test('acceptance 5, acceptance 6: offline edits reach a second member, and two to one item are both kept', async ({
   openPhone,
   seed,
 }) => {

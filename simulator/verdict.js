@@ -55,6 +55,7 @@ const calmDown = async (world, observe) => {
 
   // A phone that met the erase marker has turned sync off again.
   for (const phone of world.phones.filter((one) => stateOf(one).household)) await phone.device.setSync(true);
+  await settle(world, observe);
   const [{ device }] = world.phones;
   await device.syncNow();
   await world.server.grantPremium(world.household, world.now() * 2);
