@@ -17,25 +17,31 @@ const conflictCopy = (step, current) => {
 };
 
 // A child whose parent was deleted goes, under a new id, to a conflict copy of that parent.
-const rehome = (step, { data, file }, parent, { behind, diverted }) => {
+const rehome = (step, { data, file }, parent, { behind, copiesOf, diverted, rowOf }) => {
   // The child's own row may be on a later page.
   if (behind) return { blocked: 'pending' };
 
-  // Several devices may hold a child that is being restored, and all of them must choose the same home.
-  const shared = step.type === 'restore';
-  const existing = !shared && diverted.get(parent.id);
-  const home = existing || {
+  // Several devices may hold a child that is being restored, and one of them may have found it a home already.
+  const idIn = (home) => deriveId('copy', step.id, home, data);
+  const found = copiesOf(parent.id).find((home) => rowOf(idIn(home)));
+  if (found) return { divert: [[step.id, { data, id: idIn(found), parent: found, whole: true }]] };
+
+  const existing = diverted.get(parent.id);
+  const home = existing ?? {
     data: parent.data ?? step.parentData,
     id: deriveId('home', parent.id),
     parent: null,
     whole: true,
   };
-  const id = deriveId('copy', step.id, home.id, data);
+  const id = idIn(home.id);
   const shell = { ...home, category: parent.category, conflictOf: parent.id, kind: parent.kind, type: 'create' };
   const child = { data, file, id, kind: step.kind, parent: home.id, parentData: home.data, type: 'create' };
 
   return {
-    divert: [...(shared ? [] : [[parent.id, home]]), [step.id, { data, id, parent: home.id, whole: true }]],
+    divert: [
+      [parent.id, home],
+      [step.id, { data, id, parent: home.id, whole: true }],
+    ],
     steps: [...(existing ? [] : [replacement(step, 'home', shell)]), replacement(step, 'child', child)],
   };
 };

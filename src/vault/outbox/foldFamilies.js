@@ -25,6 +25,7 @@ const foldFamilies = (vault, { held, meta, queues }) => {
   const head = intendedHead(meta);
   const rules = {
     behind: meta.sync.behind,
+    copiesOf: (original) => [...vault.held.keys(), ...held.keys()].filter((id) => rowOf(id)?.conflictOf === original),
     hasKey: (category) => newestKey(head, category) in meta.keys,
     head,
     member: vault.identity.member,
