@@ -259,6 +259,26 @@ describe('conflicts', () => {
     expect(second.getState().sync.notices).toMatchObject([{ id, type: 'delete-dropped' }]);
   });
 
+  test('deleting a trip whose entry was edited since is dropped', async () => {
+    const { first, second } = await twoDevices();
+    const [trip, entry] = [first.newId(), first.newId()];
+    await first.apply([
+      { category: categoryId(first), data: { title: 'Trip' }, id: trip, kind: 'trip', type: 'create' },
+      { data: { title: 'Flight' }, id: entry, kind: 'entry', parent: trip, type: 'create' },
+    ]);
+    await syncAll(first, second);
+
+    first.ports.clock = { ...first.ports.clock, now: () => Date.now() + 1000 };
+    await editItem(first, entry, { title: 'Later flight' });
+    await second.apply([{ id: trip, type: 'trash' }]);
+    await syncAll(first, second);
+    expect(recordsOf(second, 'entry').map(({ data }) => data.title)).toEqual(['Later flight']);
+
+    await second.apply([{ id: trip, type: 'trash' }]);
+    await syncAll(second, first);
+    expect(recordsOf(first, 'entry', 'trashed')).toHaveLength(1);
+  });
+
   test('an edit follows a move, with its conflict copy and attachments', async () => {
     const { first, id, second } = await syncedItem();
     const category = categoryId(first, 'mortgage');

@@ -21,6 +21,15 @@ const familyIds = (vault, root) => [
   ...(vault.folds.get(root)?.shown.keys() ?? []),
 ];
 
+// When each itinerary entry of a trip was last written.
+const entriesOf = (vault, root) =>
+  Object.fromEntries(
+    familyIds(vault, root)
+      .map((id) => copyOf(vault, id))
+      .filter((copy) => copy?.kind === 'entry')
+      .map(({ at, id }) => [id, at]),
+  );
+
 // An item keeps 20 earlier versions in its envelope, so it has less room than the other kinds.
 const checkSize = ({ data, kind, set }, current) => {
   const bytes = toBytes(JSON.stringify(data ?? { ...current?.data, ...set })).length;
@@ -81,7 +90,13 @@ const describe = (vault, head, change, made) => {
   if (change.data && parent && kind !== 'tick') step.parentData = parent.data;
 
   return change.type === 'trash' || change.type === 'purge'
-    ? { ...step, base: current.data, children: [...familyIds(vault, change.id), ...made.keys()], state }
+    ? {
+        ...step,
+        base: current.data,
+        children: [...familyIds(vault, change.id), ...made.keys()],
+        entries: entriesOf(vault, change.id),
+        state,
+      }
     : step;
 };
 

@@ -57,10 +57,11 @@ const withChildren = (family, parent, step) => {
   return { writes: [parent, ...(step ? children.map((child) => advance(child, step)) : children)] };
 };
 
-// Someone added a child that the author of this step had not seen.
+// Someone added a child, or edited an itinerary entry, that the author of this step had not seen.
 const hasUnseenChild = (family, step) =>
   childrenOf(family, step).some(
-    ({ id, kind, state }) => kind !== 'tick' && state === 'live' && !step.children.includes(id),
+    ({ at, id, kind, state }) =>
+      kind !== 'tick' && state === 'live' && (!step.children.includes(id) || (step.entries?.[id] ?? at) !== at),
   );
 
 // Why a step cannot run on this copy yet, if it cannot.
