@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import React from 'react';
 
@@ -7,9 +7,10 @@ import { View } from '../View';
 // Keeps the keyboard and screen readers out of a screen that shows behind a sheet.
 const Inert = ({ children }) => {
   const behind = !useIsFocused();
+  const { name } = useRoute();
 
   return (
-    <View aria-hidden={behind} collapsable={false} flex inert={behind}>
+    <View aria-hidden={behind} collapsable={false} flex inert={behind} testID={`route-${name}`}>
       {children}
     </View>
   );
