@@ -11,7 +11,7 @@ const SHIPS_SOURCE = ['@satoshi-ltd/nano-design', '@reduxjs', 'immer', 'react-re
 const transformOnly = (packages) => [`/node_modules/(?!${packages.join('|')})`];
 
 const common = {
-  modulePathIgnorePatterns: ['<rootDir>/(android|data|dist|ios|test-results)/'],
+  modulePathIgnorePatterns: ['<rootDir>/(android|bench/node_modules|data|dist|ios|test-results)/'],
   // Reading a global through Jest's sandbox is slow, and tweetnacl does it in its inner loops.
   sandboxInjectedGlobals: ['Float64Array', 'Math', 'Uint8Array'],
 };

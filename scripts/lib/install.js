@@ -5,10 +5,10 @@ import { inRoot, npm, run, stop } from './shell.js';
 // This runs before anything is installed, so it uses Node's own modules only.
 const packagesIn = (file) => (existsSync(inRoot(file)) ? JSON.parse(readFileSync(inRoot(file))).packages : {});
 
-const isInstalled = () => {
-  const installed = packagesIn('node_modules/.package-lock.json');
+const isInstalled = (folder = '.') => {
+  const installed = packagesIn(`${folder}/node_modules/.package-lock.json`);
 
-  return Object.entries(packagesIn('package-lock.json')).every(
+  return Object.entries(packagesIn(`${folder}/package-lock.json`)).every(
     ([path, { optional, version }]) => !path || optional || installed[path]?.version === version,
   );
 };
@@ -33,4 +33,4 @@ const installPackages = async () => {
   }
 };
 
-export { installPackages };
+export { installPackages, isInstalled };
