@@ -5,15 +5,36 @@ const RANDOM = {
   importNames: ['getRandomBytes', 'getRandomBytesAsync'],
   message: 'It uses Math.random in development builds. Use getRandomValues.',
 };
-const PLATFORM = ['react', 'react-*', '@react-*/**', 'expo', 'expo-*', '@expo/**'];
+const PLATFORM = {
+  group: ['react', 'react-*', '@react-*/**', 'expo', 'expo-*', '@expo/**'],
+  message: 'It runs in Node.',
+};
+const NODE = { group: ['node:*'], message: 'It runs on phones and in browsers.' };
 
-const folders = (...names) => names.flatMap((name) => [`../**/${name}`, `../**/${name}/**`]);
+// Imports point one way: a folder imports from itself, from packages and from those listed here, with `import()` too.
+const MAY_IMPORT = {
+  protocol: [],
+  server: ['protocol'],
+  'src/modules': ['protocol'],
+  'src/vault': ['protocol', 'src/modules'],
+  'src/services': ['protocol', 'src/modules'],
+  'src/theme': [],
+  'src/store': ['protocol', 'src/modules', 'src/services', 'src/vault'],
+  'src/components': ['assets', 'protocol', 'src/modules', 'src/services', 'src/store', 'src/theme'],
+  'src/screens': ['protocol', 'src/components', 'src/modules', 'src/services', 'src/store', 'src/theme'],
+};
 
-// Imports point one way: screens → store → vault → protocol ← server.
-const layer = (files, group) => ({
+const zones = Object.entries(MAY_IMPORT).map(([target, others]) => ({
+  target,
+  from: '.',
+  except: [target, 'node_modules', ...others],
+  message: `${target} may import only from: ${[target, ...others].join(', ')}.`,
+}));
+
+const without = (files, ...patterns) => ({
   files,
-  excludedFiles: ['**/__tests__/**'],
-  rules: { 'no-restricted-imports': ['error', { paths: [RANDOM], patterns: [{ group }] }] },
+  excludedFiles: ['**/__tests__/**', 'src/vault/testing/**'],
+  rules: { 'no-restricted-imports': ['error', { paths: [RANDOM], patterns }] },
 });
 
 module.exports = {
@@ -21,17 +42,19 @@ module.exports = {
   root: true,
   env: { ...preset.env, es2022: true },
   ignorePatterns: ['/android', '/data', '/dist', '/ios', '/test-results', 'node_modules'],
-  rules: { ...preset.rules, 'no-restricted-imports': ['error', { paths: [RANDOM] }] },
+  settings: { ...preset.settings, 'import/resolver': { node: { extensions: ['.js', '.jsx'] } } },
+  rules: {
+    ...preset.rules,
+    'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+    'no-restricted-imports': ['error', { paths: [RANDOM] }],
+  },
   overrides: [
     { ...preset.overrides[0], files: ['*.js', '*.jsx', '*.cjs'] },
     { files: ['*.js', '*.jsx'], rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
     { files: ['bench/**', 'scripts/**'], rules: { 'no-console': 'off' } },
-    layer(['protocol/**'], [...folders('src', 'server'), ...PLATFORM]),
-    layer(['server/**'], [...folders('src'), ...PLATFORM]),
-    layer(['src/modules/**'], [...folders('screens', 'components', 'store', 'vault', 'server'), ...PLATFORM]),
-    layer(['src/vault/**'], [...folders('screens', 'components', 'store', 'services', 'server'), ...PLATFORM]),
-    layer(['src/services/**'], folders('screens', 'components', 'store', 'vault', 'server')),
-    layer(['src/store/**'], folders('screens', 'components', 'server')),
-    layer(['src/screens/**', 'src/components/**'], folders('vault', 'server')),
+    { files: ['**/__tests__/**'], rules: { 'import/no-restricted-paths': 'off' } },
+    without(['src/**'], NODE),
+    without(['server/**'], PLATFORM),
+    without(['protocol/**', 'src/modules/**', 'src/vault/**'], NODE, PLATFORM),
   ],
 };
