@@ -10,11 +10,13 @@ import { selectRecord } from '../../store';
 import { selectMayEdit } from '../../store/plans';
 import { Empty } from '../Empty';
 import { useDeletePlan } from '../hooks/useDeletePlan';
+import { useLeaveScreen } from '../hooks/useLeaveScreen';
 import { Screen } from '../Screen';
 
 // Draws `view` for a record that is there and opens, and hands it the header that every such detail shares.
 const PlanDetail = ({ editor, id, view: Detail }) => {
   const deletePlan = useDeletePlan();
+  const leave = useLeaveScreen();
   const navigation = useNavigation();
   const record = useSelector((state) => selectRecord(state, id));
   const mayEdit = useSelector((state) => selectMayEdit(state, record));
@@ -32,7 +34,7 @@ const PlanDetail = ({ editor, id, view: Detail }) => {
   }
 
   const handleDelete = async () => {
-    if (await deletePlan(record)) navigation.goBack();
+    if (await deletePlan(record)) leave();
   };
 
   const actions = [

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { dequal } from 'dequal';
 import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -7,14 +6,14 @@ import { checkForm } from '../../modules/planForms';
 import { TEXT } from '../../modules/strings';
 import { selectRecord, vault } from '../../store';
 import { selectEditableCategories } from '../../store/plans';
-import { useAttempt, useLeaveGuard, useToast } from '../hooks';
+import { useAttempt, useBusy, useLeaveGuard, useLeaveScreen, useToast } from '../hooks';
 
 // The form for a new record that starts as `blank()`, or for the record `id`. `schemaFor` is given the data that was
 // opened. Until a category is chosen, the first of `suggest(values)`, by id or kind, that can be edited is used.
 const usePlanForm = ({ blank, id, kind, parent, schemaFor, suggest = () => [], onSaved }) => {
   const attempt = useAttempt();
   const categories = useSelector(selectEditableCategories);
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const toast = useToast();
 
   // An edit is based on what was opened, whatever arrives meanwhile.
@@ -23,7 +22,6 @@ const usePlanForm = ({ blank, id, kind, parent, schemaFor, suggest = () => [], o
   const [values, setValues] = useState(initial);
   const [chosen, setChosen] = useState(opened?.category);
   const [tried, setTried] = useState(false);
-  const release = useLeaveGuard(!dequal(values, initial) || chosen !== opened?.category);
 
   const suggested = suggest(values).map((key) => categories.find((each) => each.id === key || each.kind === key));
   const category = chosen ?? (suggested.find(Boolean) ?? categories[0])?.id;
@@ -41,10 +39,10 @@ const usePlanForm = ({ blank, id, kind, parent, schemaFor, suggest = () => [], o
 
   const leave = () => {
     release();
-    navigation.goBack();
+    leaveScreen();
   };
 
-  const save = async () => {
+  const [save, saving] = useBusy(async () => {
     const { data } = check();
     setTried(true);
     if (!data) return;
@@ -57,7 +55,9 @@ const usePlanForm = ({ blank, id, kind, parent, schemaFor, suggest = () => [], o
     }
     leave();
     onSaved?.();
-  };
+  });
+
+  const release = useLeaveGuard(!dequal(values, initial) || chosen !== opened?.category, { saving });
 
   const update = useCallback((change) => setValues((current) => ({ ...current, ...change(current) })), []);
 

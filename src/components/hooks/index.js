@@ -3,6 +3,7 @@ export * from './useBusy';
 export * from './useConfirm';
 export * from './useDialog';
 export * from './useLeaveGuard';
+export * from './useLeaveScreen';
 export * from './useMenu';
 export * from './usePrompt';
 export * from './useToast';

@@ -6,7 +6,8 @@ import { TEXT } from '../../modules/strings';
 import { warnBeforeUnload } from '../../services/unload';
 
 // Asks before a changed form is left. The function that it returns lets the next departure through, after a save.
-const useLeaveGuard = (dirty, { onDiscard } = {}) => {
+// While `saving`, it stays without asking: the save closes it, or shows why it failed.
+const useLeaveGuard = (dirty, { question = TEXT.common.leave, saving, onDiscard } = {}) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const released = useRef(false);
@@ -15,7 +16,7 @@ const useLeaveGuard = (dirty, { onDiscard } = {}) => {
 
   usePreventRemove(Boolean(dirty), async ({ data }) => {
     if (!released.current) {
-      if (!(await confirm({ ...TEXT.common.leave, action: TEXT.common.discard, danger: true }))) return;
+      if (saving || !(await confirm({ action: TEXT.common.discard, danger: true, ...question }))) return;
       await onDiscard?.();
     }
     navigation.dispatch(data.action);

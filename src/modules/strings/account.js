@@ -24,6 +24,7 @@ const account = {
     done: 'Signed in',
     emailError: 'Enter an email address, such as name@example.com.',
     emailLabel: 'Email',
+    leave: { action: 'Stop', cancel: 'Carry on', text: 'You would need a new code.', title: 'Stop signing in?' },
     printsCodes: 'This server sends no email. Codes appear in the terminal where it runs.',
     resend: 'Send a new code',
     resent: 'A new code is on its way',

@@ -2,7 +2,18 @@ import React, { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { name as nameSchema } from '../../../protocol/schemas';
-import { Banner, Button, Field, FormCard, Screen, Toggle, useAttempt, useBusy, useUnlock } from '../../components';
+import {
+  Banner,
+  Button,
+  Field,
+  FormCard,
+  Screen,
+  Toggle,
+  useAttempt,
+  useBusy,
+  useLeaveGuard,
+  useUnlock,
+} from '../../components';
 import { PinOffer } from '../../components/LockNotice';
 import { PhraseSteps } from '../../components/PhraseSteps';
 import { GLYPH } from '../../modules/icons';
@@ -19,6 +30,7 @@ const CreateHousehold = () => {
   const [sync, setSync] = useState(Boolean(email));
   const [error, setError] = useState();
   const [words, setWords] = useState();
+  useLeaveGuard(name !== '' && !words);
 
   const createHousehold = () => vault.createHousehold({ name: name.trim(), sync });
 

@@ -1,7 +1,7 @@
 import React, { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Button, Screen, useAttempt, useConfirm } from '../../components';
+import { Button, Screen, useAttempt, useConfirm, useLeaveGuard } from '../../components';
 import { NameForm } from '../../components/NameForm';
 import { PhraseForm } from '../../components/PhraseForm';
 import { TEXT } from '../../modules/strings';
@@ -14,6 +14,7 @@ const EnterPhrase = () => {
   const confirm = useConfirm();
   const keyGone = useSelector(selectStage) === 'needs-phrase';
   const [lost, setLost] = useState(false);
+  useLeaveGuard(!keyGone && !lost, { question: TEXT.account.signIn.leave });
 
   // A new key is never made over existing data: that has to be erased first, and only by choice.
   const handleLost = async () => {

@@ -13,6 +13,7 @@ import {
   useAttempt,
   useConfirm,
   useDialog,
+  useLeaveScreen,
   useToast,
   View,
 } from '../../components';
@@ -21,11 +22,12 @@ import { changedLabels, formatMoment, titleOf } from '../../modules/items';
 import { TEXT } from '../../modules/strings';
 import { selectCategory, selectHousehold, selectRecord, vault } from '../../store';
 
-const History = ({ navigation, route }) => {
+const History = ({ route }) => {
   const { id } = route.params;
   const attempt = useAttempt();
   const confirm = useConfirm();
   const dialog = useDialog();
+  const leave = useLeaveScreen();
   const toast = useToast();
   const household = useSelector(selectHousehold);
   const item = useSelector((state) => selectRecord(state, id));
@@ -34,9 +36,8 @@ const History = ({ navigation, route }) => {
   const words = TEXT.vault.history;
 
   useEffect(() => {
-    if (item?.data)
-      attempt(() => vault.history(id)).then(({ ok, value }) => (ok ? setEarlier(value) : navigation.goBack()));
-  }, [attempt, id, item, navigation]);
+    if (item?.data) attempt(() => vault.history(id)).then(({ ok, value }) => (ok ? setEarlier(value) : leave()));
+  }, [attempt, id, item, leave]);
 
   if (!item?.data)
     return (
@@ -51,7 +52,7 @@ const History = ({ navigation, route }) => {
     const { ok, value } = await attempt(() => vault.apply([{ id, ...change }]));
     if (!ok) return;
 
-    navigation.goBack();
+    leave();
     toast(value.copies[id] ? TEXT.vault.form.conflict : message);
   };
 
@@ -99,6 +100,6 @@ const History = ({ navigation, route }) => {
   );
 };
 
-History.propTypes = { navigation: PropTypes.object.isRequired, route: PropTypes.object.isRequired };
+History.propTypes = { route: PropTypes.object.isRequired };
 
 export { History };

@@ -3,7 +3,18 @@ import React, { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { ROLES } from '../../../protocol/roster';
-import { Banner, Button, Empty, Screen, Text, useAttempt, useBusy, useConfirm, useToast } from '../../components';
+import {
+  Banner,
+  Button,
+  Empty,
+  Screen,
+  Text,
+  useAttempt,
+  useBusy,
+  useConfirm,
+  useLeaveScreen,
+  useToast,
+} from '../../components';
 import { RoleChoice } from '../../components/RoleChoice';
 import { Rotation } from '../../components/Rotation';
 import { GLYPH } from '../../modules/icons';
@@ -17,6 +28,7 @@ const Member = ({ navigation, route }) => {
   const { id } = route.params;
   const attempt = useAttempt();
   const confirm = useConfirm();
+  const leave = useLeaveScreen();
   const toast = useToast();
   const household = useSelector(selectHousehold);
   const isSelf = useSelector(selectAccount).member === id;
@@ -40,8 +52,7 @@ const Member = ({ navigation, route }) => {
 
   const handleRemove = async () => {
     if (!(await confirm({ ...words.removing(name), danger: true }))) return;
-    const { ok } = await attempt(() => removeMember(id));
-    if (ok && navigation.isFocused()) navigation.replace('exposed', { id });
+    if ((await attempt(() => removeMember(id))).ok) leave('exposed', { id });
   };
 
   if (!role)

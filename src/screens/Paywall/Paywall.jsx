@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Offer } from './components/Offer';
 import { PLANS } from '../../../protocol/limits';
-import { Banner, Row, Screen, Text, useToast, View } from '../../components';
+import { Banner, Row, Screen, Text, useLeaveScreen, useToast, View } from '../../components';
 import { formatDay, toDay } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
@@ -12,9 +12,10 @@ import { selectHousehold, selectPlan } from '../../store';
 
 const BENEFITS = { items: GLYPH.key, attachments: GLYPH.attach, members: GLYPH.members };
 
-const Paywall = ({ navigation, route }) => {
+const Paywall = ({ route }) => {
   const household = useSelector(selectHousehold);
   const plan = useSelector(selectPlan);
+  const leave = useLeaveScreen();
   const toast = useToast();
   const isPremium = plan.name === 'premium';
   const [wasPremium] = useState(isPremium);
@@ -24,8 +25,8 @@ const Paywall = ({ navigation, route }) => {
   useEffect(() => {
     if (wasPremium || !isPremium) return;
     toast(TEXT.plans.premiumStarted);
-    navigation.goBack();
-  }, [isPremium, navigation, toast, wasPremium]);
+    leave();
+  }, [isPremium, leave, toast, wasPremium]);
 
   const admins = household.members.filter(({ role }) => role === 'admin').map(({ name }) => name);
   const atLimit = wasPremium ? TEXT.plans.atPremiumLimit : TEXT.plans.atLimit;
@@ -51,9 +52,6 @@ const Paywall = ({ navigation, route }) => {
   );
 };
 
-Paywall.propTypes = {
-  navigation: PropTypes.object.isRequired,
-  route: PropTypes.object.isRequired,
-};
+Paywall.propTypes = { route: PropTypes.object.isRequired };
 
 export { Paywall };

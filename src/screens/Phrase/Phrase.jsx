@@ -1,8 +1,7 @@
-import PropTypes from 'prop-types';
 import React, { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Banner, Button, Screen, useAttempt, useToast, useUnlock } from '../../components';
+import { Banner, Button, Screen, useAttempt, useLeaveScreen, useToast, useUnlock } from '../../components';
 import { useNewPin } from '../../components/hooks/useNewPin';
 import { PhraseSteps, PhraseWords } from '../../components/PhraseSteps';
 import { GLYPH } from '../../modules/icons';
@@ -12,8 +11,9 @@ import { selectCovered, selectLocked, selectUnlockMethod } from '../../store/loc
 
 const { phrase } = TEXT.account;
 
-const Phrase = ({ navigation }) => {
+const Phrase = () => {
   const attempt = useAttempt();
+  const leave = useLeaveScreen();
   const newPin = useNewPin();
   const toast = useToast();
   const unlock = useUnlock();
@@ -34,7 +34,7 @@ const Phrase = ({ navigation }) => {
   const handleConfirm = async () => {
     await vault.confirmPhrase();
     toast(phrase.confirmed);
-    navigation.goBack();
+    leave();
   };
 
   if (words)
@@ -58,7 +58,5 @@ const Phrase = ({ navigation }) => {
     </Screen>
   );
 };
-
-Phrase.propTypes = { navigation: PropTypes.object.isRequired };
 
 export { Phrase };

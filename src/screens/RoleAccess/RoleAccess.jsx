@@ -2,7 +2,17 @@ import React, { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { AccessRow } from './components/AccessRow';
-import { Button, Screen, Toggle, useAttempt, useConfirm, useLeaveGuard, useToast, View } from '../../components';
+import {
+  Button,
+  Screen,
+  Toggle,
+  useAttempt,
+  useBusy,
+  useConfirm,
+  useLeaveGuard,
+  useToast,
+  View,
+} from '../../components';
 import { Rotation } from '../../components/Rotation';
 import { TEXT } from '../../modules/strings';
 import { selectHousehold, vault } from '../../store';
@@ -26,7 +36,6 @@ const RoleAccess = () => {
     household.categories.some(({ access, id }) =>
       Object.entries(draft.access[id] ?? {}).some(([role, level]) => access[role] !== level),
     );
-  useLeaveGuard(dirty);
 
   const handleLevel = (id, role, level) =>
     setDraft((before) => ({
@@ -34,7 +43,7 @@ const RoleAccess = () => {
       teenEdit: (role === 'teen' && level === 'edit') || before.teenEdit,
     }));
 
-  const handleSave = async () => {
+  const [handleSave, saving] = useBusy(async () => {
     const losing = household.members.filter(({ id, role }) =>
       household.categories.some((category) => category.readers.includes(id) && levelsOf(category)[role] === 'none'),
     );
@@ -43,7 +52,10 @@ const RoleAccess = () => {
 
     setDraft(UNTOUCHED);
     toast(words.saved);
-  };
+  });
+
+  // This save waits for the server, so nobody is held here for it. A toast tells how it ended.
+  useLeaveGuard(dirty && !saving);
 
   return (
     <Screen

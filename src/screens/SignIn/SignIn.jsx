@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import React, { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Button, useToast } from '../../components';
+import { Button, useLeaveGuard, useToast } from '../../components';
 import { CodeStep } from './components/CodeStep';
 import { EmailStep } from './components/EmailStep';
 import { KnownStep } from './components/KnownStep';
@@ -23,8 +23,10 @@ const SignIn = ({ navigation, route }) => {
     email: account?.email ?? '',
   });
   const [step, setStep] = useState({ name: 'email' });
+  const release = useLeaveGuard(['name', 'known'].includes(step.name), { question: TEXT.account.signIn.leave });
 
   const handleDone = () => {
+    release();
     toast(TEXT.account.signIn.done);
     if (!navigation.isFocused()) return;
     if (then) navigation.popTo(then, params, { merge: true });

@@ -86,6 +86,7 @@ test('a vault can start with no account, even after a sign-in that was left half
   await enterCode(server, 'alex@example.com');
   await heading('What is your name?');
   await press('Back');
+  await press('Stop');
 
   await press('Use on this device only');
   await press('Continue');

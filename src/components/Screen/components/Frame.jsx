@@ -6,6 +6,7 @@ import StyleSheet from 'react-native-extended-stylesheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header } from './Header';
+import { StepBack } from './StepBack';
 import { useTheme } from '../../../theme';
 import { Text } from '../../Text';
 import { View } from '../../View';
@@ -38,6 +39,7 @@ const Frame = ({ actions, back, children, footer, headerTitle, subtitle, title, 
 
   return (
     <KeyboardAvoidingView behavior="padding" style={style.screen}>
+      {route && onBack && <StepBack onBack={onBack} />}
       <Header
         actions={actions}
         headerTitle={headerTitle}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useAttempt, useLeaveGuard, useToast } from '../../../components';
+import { useAttempt, useBusy, useLeaveGuard, useLeaveScreen, useToast } from '../../../components';
 import { attachmentChanges, discardAttachments } from '../../../components/AttachmentsField';
 import { itemProblems } from '../../../modules/items';
 import { TEXT } from '../../../modules/strings';
@@ -11,14 +11,12 @@ import { vault } from '../../../store';
 const useSave = ({ close, data, dirty, draft: { base, category, files, id, isNew }, edited }, onProblem) => {
   const navigation = useNavigation();
   const attempt = useAttempt();
+  const leave = useLeaveScreen();
   const toast = useToast();
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState();
-  const release = useLeaveGuard(dirty, {
-    onDiscard: () => attempt(() => Promise.all([close(), discardAttachments(files)])),
-  });
 
-  const save = async () => {
+  const [save, saving] = useBusy(async () => {
     setTried(true);
     setFailure(undefined);
     const places = Object.keys(itemProblems(data));
@@ -35,9 +33,14 @@ const useSave = ({ close, data, dirty, draft: { base, category, files, id, isNew
     const copy = value.copies[id];
     const { routes } = navigation.getState();
     if (copy) toast(TEXT.vault.form.conflict);
-    if (!copy && routes.at(-2)?.params?.id === id) navigation.goBack();
-    else navigation.replace('item', { id: copy ?? id });
-  };
+    if (!copy && routes.at(-2)?.params?.id === id) leave();
+    else leave('item', { id: copy ?? id });
+  });
+
+  const release = useLeaveGuard(dirty, {
+    saving,
+    onDiscard: () => attempt(() => Promise.all([close(), discardAttachments(files)])),
+  });
 
   const problems = tried ? itemProblems(data) : {};
   const [first] = Object.values(problems);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
-import { useAttempt, useConfirm, useMenu, useToast } from '../../../components';
+import { useAttempt, useConfirm, useLeaveScreen, useMenu, useToast } from '../../../components';
 import { GLYPH } from '../../../modules/icons';
 import { audienceChange, ITEM_LIMITS, titleOf } from '../../../modules/items';
 import { TEXT } from '../../../modules/strings';
@@ -13,6 +13,7 @@ const useItemActions = (item, category) => {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const confirm = useConfirm();
+  const leave = useLeaveScreen();
   const menu = useMenu();
   const toast = useToast();
   const household = useSelector(selectHousehold);
@@ -30,7 +31,7 @@ const useItemActions = (item, category) => {
     const copied = { ...data, title: title.length > ITEM_LIMITS.title ? data.title : title };
     if (!(await apply({ type: 'create', id: copy, kind: 'item', category: category.id, data: copied }))) return;
 
-    navigation.replace('item', { id: copy });
+    leave('item', { id: copy });
     toast(words.duplicated);
   };
 
@@ -63,7 +64,7 @@ const useItemActions = (item, category) => {
     });
     if (!agreed || !(await apply({ type: 'trash' }))) return;
 
-    navigation.goBack();
+    leave();
     toast(words.deleted, { undo: () => apply({ type: 'untrash' }) });
   };
 
