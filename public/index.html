@@ -25,6 +25,10 @@
       #root {
         display: flex;
       }
+      /* A screen or a sheet takes the focus only to hand it on. */
+      [tabindex='-1'] {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #000;

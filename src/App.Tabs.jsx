@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import React from 'react';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import StyleSheet from 'react-native-extended-stylesheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +29,7 @@ const optionsOf = ({ glyph, label }) => ({
 const Tabs = () => {
   useTheme();
   const { bottom } = useSafeAreaInsets();
+  const margin = Math.max(0, useWindowDimensions().width - StyleSheet.value('$columnWidth')) / 2;
 
   const screenOptions = {
     headerShown: false,
@@ -38,7 +39,10 @@ const Tabs = () => {
     tabBarInactiveTintColor: StyleSheet.value('$colorContentLight'),
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: style.tabLabel,
-    tabBarStyle: [style.tabBar, { height: StyleSheet.value('$headerHeight + $spaceXS') + bottom }],
+    tabBarStyle: [
+      style.tabBar,
+      { height: StyleSheet.value('$headerHeight + $spaceXS') + bottom, paddingHorizontal: margin },
+    ],
   };
 
   return (

@@ -18,11 +18,11 @@ const VALVE = {
   template: 'shutoff',
   title: 'Water shutoff for the house and the garden workshop',
   values: {
-    phone: '+1 202 555 0110',
-    steps: 'Turn the lever until it crosses the pipe\nOpen the kitchen tap to drain',
     utility: 'Water',
-    warning: 'Switch the boiler off first.',
     where: 'Basement, behind the washing machine. A red lever at knee height.',
+    steps: 'Turn the lever until it crosses the pipe\nOpen the kitchen tap to drain',
+    warning: 'Switch the boiler off first.',
+    phone: '+1 202 555 0110',
   },
 };
 

@@ -1,7 +1,7 @@
 import StyleSheet from 'react-native-extended-stylesheet';
 
 const style = StyleSheet.create({
-  tile: { flexBasis: '64 * $fontScale', flexGrow: 1, gap: '$spaceXS', padding: '$spaceS + $spaceXXS' },
+  tile: { flexBasis: '52 * $fontScale', flexGrow: 1, gap: '$spaceXS', padding: '$spaceS + $spaceXXS' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: '$spaceS' },
 });
 

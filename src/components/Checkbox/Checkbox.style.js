@@ -10,15 +10,7 @@ const style = StyleSheet.create({
     justifyContent: 'center',
     width: '$iconSize + $spaceXXS',
   },
-  checkbox: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: '$spaceS + $spaceXS',
-    paddingVertical: '$spaceS + $spaceXXS',
-  },
   checked: { backgroundColor: '$colorContent' },
-  disabled: { opacity: 0.4 },
-  struck: { textDecorationLine: 'line-through' },
 });
 
 export { style };

@@ -10,6 +10,7 @@ const style = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     paddingHorizontal: '$spaceM',
+    paddingVertical: '$spaceS',
   },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: '$spaceS', paddingBottom: '$spaceS + $spaceXXS' },
 });

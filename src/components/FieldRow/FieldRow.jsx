@@ -2,12 +2,14 @@ import PropTypes from 'prop-types';
 import React, { useContext, useEffect, useRef } from 'react';
 
 import { style } from './FieldRow.style';
+import { useTheme } from '../../theme';
 import { FormCard, InsideFormCard } from '../FormCard';
 import { RevealContext } from '../Scroller';
 import { Text } from '../Text';
 import { View } from '../View';
 
 const FieldRow = ({ bare, children, error, focused, hint, label, noteId, right }) => {
+  useTheme();
   const inside = useContext(InsideFormCard);
   const reveal = useContext(RevealContext);
   const ref = useRef();
@@ -19,6 +21,7 @@ const FieldRow = ({ bare, children, error, focused, hint, label, noteId, right }
 
   const row = (
     <View collapsable={false} ref={ref} style={style.row}>
+      {focused && <View style={style.focus} />}
       {label ? (
         <Text bold caption error={invalid} muted={!focused}>
           {label}
@@ -26,7 +29,11 @@ const FieldRow = ({ bare, children, error, focused, hint, label, noteId, right }
       ) : null}
       <View row>
         <View flex>{children}</View>
-        {right}
+        {right && (
+          <View row style={style.tools}>
+            {right}
+          </View>
+        )}
       </View>
       {error || hint ? (
         <Text

@@ -5,11 +5,9 @@ import { style } from './Grid.style';
 import { useTheme } from '../../theme';
 import { View } from '../View';
 
-const LARGE_TEXT = 1.4;
-
 const Grid = ({ children, columns = 2 }) => {
-  const { fontScale } = useTheme();
-  const perRow = fontScale > LARGE_TEXT ? Math.ceil(columns / 2) : columns;
+  const { largeText } = useTheme();
+  const perRow = largeText ? Math.ceil(columns / 2) : columns;
   const width = { width: `${100 / perRow}%` };
 
   return (

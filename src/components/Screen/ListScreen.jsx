@@ -11,6 +11,8 @@ const keyOf = ({ id }) => id;
 
 const renderSectionHeader = ({ section }) => (section.title ? <Section title={section.title} /> : null);
 
+const renderSectionFooter = () => <View style={style.sectionEnd} />;
+
 const ListScreen = ({
   actions,
   after,
@@ -42,8 +44,9 @@ const ListScreen = ({
               {children}
             </View>
           }
+          style={style.scroll}
           windowSize={9}
-          {...(others.sections && { renderSectionHeader, stickySectionHeadersEnabled: false })}
+          {...(others.sections && { renderSectionFooter, renderSectionHeader, stickySectionHeadersEnabled: false })}
           {...others}
         />
       )}

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import React from 'react';
+import React, { useState } from 'react';
 
 import { style } from './SearchBox.style';
 import { GLYPH } from '../../modules/icons';
@@ -10,11 +10,17 @@ import { IconButton } from '../IconButton';
 import { Input } from '../Input';
 import { View } from '../View';
 
-const SearchBox = ({ label, value, onChange, ...others }) => {
+const SearchBox = ({ label, value, onChange, onFocus, ...others }) => {
   useTheme();
+  const [focused, setFocused] = useState(false);
+
+  const handleFocus = () => {
+    setFocused(true);
+    onFocus?.();
+  };
 
   return (
-    <View row style={style.box}>
+    <View row style={[style.box, focused && style.focused]}>
       <Icon glyph={GLYPH.search} muted />
       <View flex>
         <Input
@@ -25,6 +31,8 @@ const SearchBox = ({ label, value, onChange, ...others }) => {
           role="searchbox"
           {...{ label, value, onChange }}
           {...others}
+          onBlur={() => setFocused(false)}
+          onFocus={handleFocus}
         />
       </View>
       {value ? <IconButton glyph={GLYPH.close} label={TEXT.common.clearSearch} onPress={() => onChange('')} /> : null}
@@ -36,6 +44,7 @@ SearchBox.propTypes = {
   label: PropTypes.string.isRequired,
   value: PropTypes.string,
   onChange: PropTypes.func.isRequired,
+  onFocus: PropTypes.func,
 };
 
 export { SearchBox };

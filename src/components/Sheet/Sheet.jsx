@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import React, { useEffect, useState } from 'react';
+import React, { useContext, useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Platform, Pressable } from 'react-native';
 import StyleSheet from 'react-native-extended-stylesheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,12 +13,14 @@ import { useTheme } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Scroller } from '../Scroller';
 import { Text } from '../Text';
+import { SheetCountContext } from '../Toast';
 import { View } from '../View';
 
 const RISE = { duration: 180, toValue: 0, useNativeDriver: Platform.OS !== 'web' };
 
 const Sheet = ({ children, footer, title, onClose }) => {
-  useTheme();
+  const { wide } = useTheme();
+  const countSheets = useContext(SheetCountContext);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(StyleSheet.value('$spaceXXL')));
@@ -30,23 +32,37 @@ const Sheet = ({ children, footer, title, onClose }) => {
     return () => animation.stop();
   }, [offset]);
 
+  useEffect(() => {
+    countSheets((count) => count + 1);
+
+    return () => countSheets((count) => count - 1);
+  }, [countSheets]);
+
   const handleClose = () => (onClose ? onClose() : navigation.goBack());
   const keys = useSheetKeys(handleClose);
-  const above = { minHeight: insets.top + StyleSheet.value('$spaceL') };
-  const placed = { paddingBottom: insets.bottom + StyleSheet.value('$spaceM'), transform: [{ translateY: offset }] };
+  const placed = {
+    marginTop: insets.top + StyleSheet.value('$spaceL'),
+    paddingBottom: (wide ? 0 : insets.bottom) + StyleSheet.value('$spaceM'),
+    transform: [{ translateY: offset }],
+  };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={style.veil}>
-      <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={handleClose} style={[style.outside, above]} />
+    <KeyboardAvoidingView behavior="padding" style={[style.veil, wide && style.centred]}>
+      <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={handleClose} style={style.outside} />
       <Animated.View
         {...keys}
         aria-label={title}
         aria-modal
         role="dialog"
         onAccessibilityEscape={handleClose}
-        style={[style.sheet, placed]}
+        style={[style.sheet, wide && style.floating, placed]}
       >
-        <IconButton glyph={GLYPH.expand} label={TEXT.common.close} onPress={handleClose} style={style.close} />
+        <IconButton
+          glyph={wide ? GLYPH.close : GLYPH.expand}
+          label={TEXT.common.close}
+          onPress={handleClose}
+          style={wide ? style.cross : style.close}
+        />
         <Scroller contentContainerStyle={style.content} style={style.scroll}>
           {title ? (
             <Text center heading title>

@@ -17,11 +17,14 @@ const SHORT_MS = 4000;
 const LONG_MS = 8000;
 
 const ToastContext = createContext();
+// A sheet counts itself in and out here.
+const SheetCountContext = createContext();
 
 const ToastProvider = ({ children }) => {
   useTheme();
   const { bottom, top } = useSafeAreaInsets();
   const [toast, setToast] = useState();
+  const [sheets, setSheets] = useState(0);
 
   const show = useCallback((text, { action, error, undo } = {}) => {
     setToast({
@@ -45,14 +48,15 @@ const ToastProvider = ({ children }) => {
     toast.action.onPress();
   };
 
-  // It keeps clear of the tab bar, a screen's main button and the keyboard, and only its own button takes touches.
-  const place = toast?.typing
-    ? { top: top + StyleSheet.value('$headerHeight') }
-    : { bottom: bottom + StyleSheet.value('$headerHeight + $spaceXL') };
+  // It keeps clear of the tab bar, a main button, a sheet and the keyboard, and only its own button takes touches.
+  const place =
+    sheets > 0 || toast?.typing
+      ? { top: top + StyleSheet.value(sheets > 0 ? '$spaceS' : '$headerHeight') }
+      : { bottom: bottom + StyleSheet.value('$headerHeight + $spaceXL') };
 
   return (
     <ToastContext value={show}>
-      {children}
+      <SheetCountContext value={setSheets}>{children}</SheetCountContext>
       <View role="status" style={[style.place, place]}>
         {toast && (
           <View row style={style.toast}>
@@ -78,4 +82,4 @@ const ToastProvider = ({ children }) => {
 
 ToastProvider.propTypes = { children: PropTypes.node };
 
-export { ToastContext, ToastProvider };
+export { SheetCountContext, ToastContext, ToastProvider };

@@ -3,47 +3,28 @@ import React from 'react';
 
 import { style } from './Toggle.style';
 import { useTheme } from '../../theme';
+import { Checkable } from '../Checkable';
 import { Disc } from '../Disc';
-import { Text } from '../Text';
-import { Touch } from '../Touch';
 import { View } from '../View';
 
-const Toggle = ({ caption, disabled, glyph, label, value = false, onChange }) => {
+const Toggle = ({ glyph, value, ...others }) => {
   useTheme();
 
   return (
-    <Touch
-      aria-checked={value}
-      disabled={disabled}
-      label={label}
+    <Checkable
+      {...others}
+      left={glyph && <Disc accent glyph={glyph} square />}
+      right={
+        <View style={[style.track, value && style.trackOn]}>
+          <View style={[style.thumb, value && style.thumbOn]} />
+        </View>
+      }
       role="switch"
-      accessibilityHint={caption}
-      onPress={() => onChange(!value)}
-      style={style.toggle}
-    >
-      {glyph && <Disc accent glyph={glyph} square />}
-      <View flex>
-        <Text>{label}</Text>
-        {caption ? (
-          <Text caption muted>
-            {caption}
-          </Text>
-        ) : null}
-      </View>
-      <View style={[style.track, value && style.trackOn, disabled && style.disabled]}>
-        <View style={[style.thumb, value && style.thumbOn]} />
-      </View>
-    </Touch>
+      value={value}
+    />
   );
 };
 
-Toggle.propTypes = {
-  caption: PropTypes.string,
-  disabled: PropTypes.bool,
-  glyph: PropTypes.string,
-  label: PropTypes.string.isRequired,
-  value: PropTypes.bool,
-  onChange: PropTypes.func,
-};
+Toggle.propTypes = { glyph: PropTypes.string, value: PropTypes.bool };
 
 export { Toggle };

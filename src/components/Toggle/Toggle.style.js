@@ -1,10 +1,8 @@
 import StyleSheet from 'react-native-extended-stylesheet';
 
 const style = StyleSheet.create({
-  disabled: { opacity: 0.4 },
   thumb: { backgroundColor: '$colorContentLight', borderRadius: '$pillRadius', height: 20, width: 20 },
   thumbOn: { alignSelf: 'flex-end', backgroundColor: '$colorBase' },
-  toggle: { alignItems: 'center', flexDirection: 'row', gap: '$spaceS + $spaceXS', paddingVertical: '$spaceS' },
   track: {
     borderColor: '$colorContentLight',
     borderRadius: '$pillRadius',

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { Entry } from './components/Entry';
 import { Missing } from './components/Missing';
+import { style } from './Emergency.style';
 import { groupsOf } from './modules/groupsOf';
 import { DAY_MS } from '../../../protocol/limits';
 import { Banner, Choice, Empty, ListScreen } from '../../components';
@@ -48,7 +49,12 @@ const Emergency = ({ navigation }) => {
         <Banner glyph={GLYPH.offline} text={words.lastSync(formatDay(toDay(lastSyncAt)))} />
       )}
       {groups.length > 1 && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <ScrollView
+          contentContainerStyle={style.filters}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={style.strip}
+        >
           <Choice
             hideLabel
             label={words.show}

@@ -3,6 +3,7 @@ import React from 'react';
 
 import { TEXT } from '../../../modules/strings';
 import { useTheme } from '../../../theme';
+import { Grid } from '../../Grid';
 import { SecretSheet } from '../../SecretSheet';
 import { Text } from '../../Text';
 import { View } from '../../View';
@@ -16,7 +17,7 @@ const LargeType = ({ field, onClose }) => {
 
   return (
     <SecretSheet title={field.label} onClose={onClose}>
-      <View style={style.cells}>
+      <Grid columns={5}>
         {field.value.match(/[^]\p{M}*/gu).map((character, index) => {
           const digit = /\d/.test(character);
 
@@ -25,13 +26,13 @@ const LargeType = ({ field, onClose }) => {
               <Text mono onAccent={digit} style={style.character}>
                 {character.trim() || '␣'}
               </Text>
-              <Text muted onAccent={digit} tiny>
+              <Text center muted onAccent={digit} tiny>
                 {TEXT.vault.largeType.named[character] ?? ' '}
               </Text>
             </View>
           );
         })}
-      </View>
+      </Grid>
     </SecretSheet>
   );
 };

@@ -10,6 +10,7 @@ const style = StyleSheet.create({
     width: '100%',
   },
   header: { left: 0, position: 'absolute', right: 0, top: 0, zIndex: 1 },
+  long: { fontSize: '$fontSizeTitle * 0.75', lineHeight: '$fontSizeTitle * 0.92' },
   small: { marginLeft: '$spaceS' },
   veil: { backgroundColor: '$colorVeil' },
 });

@@ -26,6 +26,7 @@ const Entry = memo(function Entry({ closes, item, opens, person }) {
         accent
         caption={caption}
         glyph={glyphOf(item)}
+        lines={0}
         title={titleOf(item)}
         onPress={() => navigation.navigate('item', { id })}
       />

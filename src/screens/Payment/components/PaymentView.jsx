@@ -3,9 +3,10 @@ import React from 'react';
 import { useSelector } from 'react-redux';
 
 import { style } from './PaymentView.style';
-import { Button, Card, FieldRow, FormCard, Screen, Text, useConfirm } from '../../../components';
+import { Button, Card, Screen, Text, useConfirm } from '../../../components';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { useUndoable } from '../../../components/hooks/useUndoable';
+import { ItemFields } from '../../../components/ItemFields';
 import { formatAmount } from '../../../modules/amounts';
 import { formatDay, today } from '../../../modules/days';
 import { GLYPH } from '../../../modules/icons';
@@ -36,13 +37,14 @@ const PaymentView = ({ header, mayEdit, record }) => {
     });
   };
 
-  const facts = [
-    [TEXT.plans.nextDue, formatDay(data.nextDue)],
-    [TEXT.plans.lastPaid, data.lastPaidAt && formatDay(data.lastPaidAt)],
-    [TEXT.plans.reminder, TEXT.plans.reminderIs(data.remindDaysBefore)],
-    [TEXT.plans.category, category && TEXT.common.categoryName(category)],
-    [TEXT.plans.note, data.note],
-  ].filter(([, value]) => value);
+  const fact = (label, value, kind = 'choice') => ({ kind, label, value });
+  const fields = [
+    fact(TEXT.plans.nextDue, data.nextDue, 'date'),
+    fact(TEXT.plans.lastPaid, data.lastPaidAt, 'date'),
+    fact(TEXT.plans.reminder, TEXT.plans.reminderIs(data.remindDaysBefore)),
+    fact(TEXT.plans.category, category && TEXT.common.categoryName(category)),
+    fact(TEXT.plans.note, data.note, 'long'),
+  ];
 
   const footer = (
     <Button accent glyph={GLYPH.check} onPress={handlePaid}>
@@ -59,15 +61,9 @@ const PaymentView = ({ header, mayEdit, record }) => {
         </Text>
         <Text caption muted>{`${TEXT.plans.frequencies[data.frequency]} · ${TEXT.plans.kinds[data.kind]}`}</Text>
       </Card>
-      <FormCard>
-        {facts.map(([label, value]) => (
-          <FieldRow key={label} label={label}>
-            <Text selectable style={style.fact}>
-              {value}
-            </Text>
-          </FieldRow>
-        ))}
-      </FormCard>
+      <Card style={style.facts}>
+        <ItemFields data={{ fields }} />
+      </Card>
     </Screen>
   );
 };

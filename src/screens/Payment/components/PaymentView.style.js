@@ -1,7 +1,7 @@
 import StyleSheet from 'react-native-extended-stylesheet';
 
 const style = StyleSheet.create({
-  fact: { paddingVertical: '$spaceS' },
+  facts: { paddingVertical: '$spaceXS' },
 });
 
 export { style };
