@@ -6,7 +6,8 @@ import { formatDay, toDay } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { openNotificationSettings } from '../../services/notifications';
-import { selectHousehold, selectPlan } from '../../store';
+import { selectPlan } from '../../store';
+import { selectIsAdmin } from '../../store/family';
 import { chooseBilling } from '../../store/premium';
 import { requestPermission, selectPermission } from '../../store/reminders';
 import { useRestore } from '../hooks/useRestore';
@@ -16,7 +17,7 @@ import { Setting } from '../Setting';
 const PlanSettings = () => {
   const dispatch = useDispatch();
   const handleRestore = useRestore(chooseBilling);
-  const isAdmin = useSelector((state) => selectHousehold(state)?.role === 'admin');
+  const isAdmin = useSelector(selectIsAdmin);
   const navigation = useNavigation();
   const permission = useSelector(selectPermission);
   const plan = useSelector(selectPlan);

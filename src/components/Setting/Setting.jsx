@@ -9,11 +9,11 @@ import { Text } from '../Text';
 import { Touch } from '../Touch';
 import { View } from '../View';
 
-const Setting = ({ caption, danger, detail, glyph, label, title, onPress }) => {
+const Setting = ({ caption, danger, glyph, title, onPress }) => {
   const Body = onPress ? Touch : View;
 
   return (
-    <Body {...(onPress && { label, onPress })} style={style.setting}>
+    <Body {...(onPress && { onPress })} style={style.setting}>
       {glyph && <Disc accent={!danger} glyph={glyph} square />}
       <View flex>
         <Text error={danger}>{title}</Text>
@@ -23,11 +23,6 @@ const Setting = ({ caption, danger, detail, glyph, label, title, onPress }) => {
           </Text>
         ) : null}
       </View>
-      {detail ? (
-        <Text caption muted style={style.detail}>
-          {detail}
-        </Text>
-      ) : null}
       {onPress && <Icon glyph={GLYPH.forward} muted />}
     </Body>
   );
@@ -36,9 +31,7 @@ const Setting = ({ caption, danger, detail, glyph, label, title, onPress }) => {
 Setting.propTypes = {
   caption: PropTypes.node,
   danger: PropTypes.bool,
-  detail: PropTypes.node,
   glyph: PropTypes.string,
-  label: PropTypes.string,
   title: PropTypes.string,
   onPress: PropTypes.func,
 };

@@ -4,13 +4,13 @@ import { useSelector } from 'react-redux';
 
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
-import { selectHousehold } from '../../store';
+import { selectIsAdmin } from '../../store/family';
 import { Section } from '../Section';
 import { Setting } from '../Setting';
 
 const VaultSettings = () => {
   const navigation = useNavigation();
-  const isAdmin = useSelector(selectHousehold)?.role === 'admin';
+  const isAdmin = useSelector(selectIsAdmin);
   const { categories, settings, trash } = TEXT.vault;
 
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { failure } from '../../modules/failure';
 import { vault } from '../../store';
 import { useAttempt } from '../hooks';
 
@@ -10,7 +11,7 @@ const useAddItem = () => {
 
   const checkRoom = () => {
     const { limits, totals } = vault.getState().plan;
-    if (totals.items >= limits.items) throw Object.assign(new Error('limit'), { reason: 'limit', total: 'items' });
+    if (totals.items >= limits.items) throw failure('limit', { total: 'items' });
   };
 
   return async (params) => {

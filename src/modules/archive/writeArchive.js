@@ -1,18 +1,16 @@
 import { ARCHIVE } from './format.js';
 import { toBytes } from '../../../protocol/bytes.js';
+import { fileType } from '../attachments/fileType.js';
+import { fileNameOf } from '../attachments/names.js';
+import { failure } from '../failure.js';
 import { titleOf } from '../items/index.js';
 import { printable } from '../pages/printable.js';
 import { binderSheet, childrenBy } from '../pages/sheets.js';
 import { TEXT } from '../strings/index.js';
 
-const EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg' };
-
-// The number keeps equal names apart, and the rest is safe on every file system. The JSON has the name as typed.
-const pathOf = ({ mime, name }, number) => {
-  const stem = [...name.replace(/\.\w{2,4}$/, '').replace(/[\p{Cc}\p{Cs}<>:"/\\|?*]/gu, '_')].slice(0, 50).join('');
-
-  return `files/${String(number).padStart(3, '0')} ${stem}.${EXTENSIONS[mime] ?? mime.replace(/^.*\W/, '')}`;
-};
+// The number keeps equal names apart. The JSON has the name as typed.
+const pathOf = (name, bytes, number) =>
+  `files/${String(number).padStart(3, '0')} ${fileNameOf(name, fileType(bytes) ?? { extension: 'bin' })}`;
 
 // The mark of a conflict copy lives outside its data, and would be lost with it.
 const dataOf = (record) => {
@@ -56,7 +54,7 @@ const writeArchive = async (vault, sink, { day, onProgress }) => {
   const attachments = records.filter(({ kind }) => kind === 'attachment');
 
   if (attachments.reduce((sum, { data }) => sum + data.size, 0) > ARCHIVE.fileBytes) {
-    throw Object.assign(new Error('The files do not fit in one ZIP'), { reason: 'export-too-large' });
+    throw failure('export-too-large');
   }
 
   const { zipWriter } = await import('./zip.js');
@@ -67,7 +65,7 @@ const writeArchive = async (vault, sink, { day, onProgress }) => {
   for (const [index, { data, id }] of attachments.entries()) {
     const bytes = await vault.readFile(id).catch(() => null);
 
-    if (bytes) await zip.add(paths.set(id, pathOf(data, index + 1)).get(id), bytes);
+    if (bytes) await zip.add(paths.set(id, pathOf(data.name, bytes, index + 1)).get(id), bytes);
     else missing.push(data.name);
     onProgress?.((index + 1) / attachments.length);
   }

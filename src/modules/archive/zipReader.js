@@ -1,21 +1,14 @@
-import { inflateSync, ZipPassThrough } from 'fflate';
+import crc32 from 'crc-32';
+import { inflateSync } from 'fflate';
 
 import { toText } from '../../../protocol/bytes.js';
 import { MB } from '../../../protocol/limits.js';
+import { viewOf } from '../bytes.js';
 
 const END = { bytes: 22, searched: 22 + 0xffff, signature: 0x06054b50 };
 const LISTED = { bytes: 46, signature: 0x02014b50 };
 const LOCAL_BYTES = 30;
 const DEFLATED = 8;
-
-const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-
-const crc32 = (bytes) => {
-  const counter = Object.assign(new ZipPassThrough(''), { ondata: () => {} });
-  counter.push(bytes, true);
-
-  return counter.crc >>> 0;
-};
 
 const readDirectory = async ({ read, size }) => {
   const length = Math.min(size, END.searched);
@@ -51,7 +44,7 @@ const zipReader = async (source) => {
       const offset = start + LOCAL_BYTES + local.getUint16(26, true) + local.getUint16(28, true);
       const stored = await source.read(offset, packed);
       const bytes = method === DEFLATED ? inflateSync(stored, { out: new Uint8Array(size) }) : stored;
-      if (crc32(bytes) !== crc) throw new Error('Bad ZIP checksum');
+      if (crc32.buf(bytes) >>> 0 !== crc) throw new Error('Bad ZIP checksum');
 
       return bytes;
     },

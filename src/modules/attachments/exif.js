@@ -1,10 +1,8 @@
-import { latin1 } from './fileType.js';
+import { latin1, viewOf } from '../bytes.js';
 
 const EXIF_PREFIX = 'Exif\0\0';
 const ORIENTATION = 0x0112;
 const ENTRY_BYTES = 12;
-
-const viewOf = ({ buffer, byteLength, byteOffset }) => new DataView(buffer, byteOffset, byteLength);
 
 const orientationOf = (tiff) => {
   if (tiff.length < 8) return undefined;
@@ -33,4 +31,4 @@ const rotationOnly = (exif) => {
   return Uint8Array.of(...header, 0, 1, ...entry, 0, 0, 0, 0);
 };
 
-export { EXIF_PREFIX, rotationOnly, viewOf };
+export { EXIF_PREFIX, rotationOnly };

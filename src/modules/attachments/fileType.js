@@ -1,3 +1,5 @@
+import { latin1 } from '../bytes.js';
+
 // A PDF's header may follow other bytes, as long as it is within this many.
 const HEAD_BYTES = 1024;
 
@@ -16,8 +18,6 @@ const TYPES = [
   { extension: 'pdf', kind: 'pdf', mime: 'application/pdf', signature: /^(?!PK).*%PDF-\d/s },
 ];
 
-const latin1 = (bytes, start, length) => String.fromCharCode(...bytes.subarray(start, start + length));
-
 // What the bytes are, whatever their name or their sender claims. Undefined if it is no picture or PDF.
 const fileType = (bytes) => {
   const head = latin1(bytes, 0, HEAD_BYTES);
@@ -25,4 +25,4 @@ const fileType = (bytes) => {
   return TYPES.find(({ signature }) => signature.test(head));
 };
 
-export { fileType, HEAD_BYTES, latin1 };
+export { fileType, HEAD_BYTES };

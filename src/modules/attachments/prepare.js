@@ -3,6 +3,7 @@ import { convertedName } from './names.js';
 import { canStrip, stripTags } from './stripTags.js';
 import { toBase64 } from '../../../protocol/bytes.js';
 import { LIMITS, MB } from '../../../protocol/limits.js';
+import { failure } from '../failure.js';
 
 const JPEG = 'image/jpeg';
 const PHOTO_BYTES = 100 * MB;
@@ -12,8 +13,6 @@ const THUMBNAIL_CHARS = 6000;
 // Each is tried in turn, until the picture is small enough.
 const PHOTO_STEPS = [4096, 2896, 2048].map((edge) => ({ edge, quality: 0.85 }));
 const THUMBNAIL_STEPS = [176, 128, 96, 64].map((edge) => ({ edge, quality: 0.55 }));
-
-const refusal = (reason, details) => Object.assign(new Error(reason), { reason, ...details });
 
 const drawWithin = async (picture, area, steps, limit) => {
   for (const { edge, quality } of steps) {
@@ -43,24 +42,24 @@ const preparePicture = async (source, { mime }, picture) => {
 
   const whole = { height: picture.height, originX: 0, originY: 0, width: picture.width };
   const bytes = await drawWithin(picture, whole, PHOTO_STEPS, LIMITS.fileBytes);
-  if (!bytes) throw refusal('too-large', { size });
+  if (!bytes) throw failure('too-large', { size });
 
   return { bytes, mime: JPEG, name: convertedName(name), thumbnail };
 };
 
 const prepareFile = async (source, openPicture) => {
   const { name, photo, size } = source;
-  if (size === 0) throw refusal('empty');
+  if (size === 0) throw failure('empty');
 
   const type = fileType(await source.read(Math.min(size, HEAD_BYTES)));
-  if (!type) throw refusal('unsupported');
+  if (!type) throw failure('unsupported');
 
   const scalable = type.kind === 'picture' && size <= PHOTO_BYTES;
-  if (size > LIMITS.fileBytes && !(scalable && photo)) throw refusal('too-large', { scalable, size });
+  if (size > LIMITS.fileBytes && !(scalable && photo)) throw failure('too-large', { scalable, size });
   if (type.kind === 'pdf') return { bytes: await source.read(size), mime: type.mime, name };
 
   const picture = await openPicture(source.uri).catch(() => {
-    throw canStrip(type.mime) ? refusal('unreadable') : refusal('format', { format: type.extension.toUpperCase() });
+    throw canStrip(type.mime) ? failure('unreadable') : failure('format', { format: type.extension.toUpperCase() });
   });
 
   return preparePicture(source, type, picture).finally(picture.close);

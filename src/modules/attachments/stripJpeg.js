@@ -1,6 +1,6 @@
 import { EXIF_PREFIX, rotationOnly } from './exif.js';
-import { latin1 } from './fileType.js';
 import { toBytes } from '../../../protocol/bytes.js';
+import { latin1 } from '../bytes.js';
 
 const MARKER = { comment: 0xfe, end: 0xd9, exif: 0xe1, scan: 0xda };
 // The application segments that say how to draw the colours.

@@ -1,8 +1,8 @@
 import crc32 from 'crc-32';
 
-import { rotationOnly, viewOf } from './exif.js';
-import { latin1 } from './fileType.js';
+import { rotationOnly } from './exif.js';
 import { toBytes } from '../../../protocol/bytes.js';
+import { latin1, viewOf } from '../bytes.js';
 
 const SIGNATURE_BYTES = 8;
 // A chunk's length, name and checksum.

@@ -1,6 +1,6 @@
-import { rotationOnly, viewOf } from './exif.js';
-import { latin1 } from './fileType.js';
+import { rotationOnly } from './exif.js';
 import { toBytes } from '../../../protocol/bytes.js';
+import { latin1, viewOf } from '../bytes.js';
 
 const HEADER_BYTES = 12;
 const DRAWING = ['ALPH', 'ANIM', 'ANMF', 'ICCP', 'VP8 ', 'VP8L', 'VP8X'];

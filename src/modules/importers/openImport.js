@@ -10,6 +10,7 @@ import { toText } from '../../../protocol/bytes.js';
 import { MB } from '../../../protocol/limits.js';
 import { ARCHIVE } from '../archive/format.js';
 import { BACKUP_MAGIC } from '../backupFile.js';
+import { latin1 } from '../bytes.js';
 import { TEXT } from '../strings/index.js';
 
 const { refused, skips } = TEXT.transfer;
@@ -65,7 +66,7 @@ const openZip = async (source) => {
 };
 
 const openReader = async (source) => {
-  const start = String.fromCharCode(...(await source.read(0, 8)));
+  const start = latin1(await source.read(0, 8), 0, 8);
   const [, otherKind] = OTHER_KINDS.find(([magic]) => start.startsWith(magic)) ?? [];
 
   if (otherKind) throw refusal(otherKind);

@@ -19,4 +19,4 @@ const expiries = (items, lastDay = '9999') => {
 
 const nearExpiries = (items, today) => expiries(items, shiftDay(today, NEAR_DAYS));
 
-export { expiries, NEAR_DAYS, nearExpiries };
+export { expiries, nearExpiries };

@@ -10,14 +10,6 @@ import { TEXT } from '../../modules/strings';
 import { selectSync, vault } from '../../store';
 import { selectEditableCategories, selectTrash } from '../../store/items';
 
-const KIND_GLYPH = {
-  attachment: GLYPH.attach,
-  checklist: GLYPH.checklist,
-  entry: GLYPH.calendar,
-  payment: GLYPH.payment,
-  trip: GLYPH.trip,
-};
-
 const Trash = () => {
   const attempt = useAttempt();
   const confirm = useConfirm();
@@ -53,7 +45,7 @@ const Trash = () => {
   const renderItem = ({ item }) => (
     <Row
       caption={words.deleted(words.kinds[item.kind], formatDay(toDay(item.trashedAt)))}
-      glyph={KIND_GLYPH[item.kind] ?? glyphOf(item)}
+      glyph={GLYPH.kind[item.kind] ?? glyphOf(item)}
       right={
         canEdit(item) && (
           <>

@@ -3,6 +3,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { toBytes, toHex } from '../../../protocol/bytes.js';
 import { MB, SEAL_OVERHEAD } from '../../../protocol/limits.js';
 import { BACKUP_MAGIC } from '../../modules/backupFile.js';
+import { viewOf } from '../../modules/bytes.js';
 import { VaultError } from '../VaultError.js';
 
 // docs/backup-format.md describes these bytes.
@@ -14,7 +15,6 @@ const MAX_FRAME_BYTES = 16 * MB;
 
 const FRAME = { copy: 1, file: 2, end: 3 };
 
-const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 const same = (one, other) => toHex(one) === toHex(other);
 
 const bigEndian = (number, length) => {

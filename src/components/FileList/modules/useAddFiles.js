@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { failure } from '../../../modules/failure';
 import { GLYPH } from '../../../modules/icons';
 import { TEXT } from '../../../modules/strings';
 import { wipeTemporary } from '../../../services/temporary';
@@ -34,7 +35,7 @@ const useAddFiles = (unsaved, onAdd) => {
 
   // Opens the Paywall if the plan is too small, and resolves to whether there is room after that.
   const makeRoom = async (count) => {
-    const { ok } = await attempt(() => room() < count && Promise.reject({ reason: 'limit', total: 'attachments' }), {
+    const { ok } = await attempt(() => room() < count && Promise.reject(failure('limit', { total: 'attachments' })), {
       onError: () => {},
     });
 

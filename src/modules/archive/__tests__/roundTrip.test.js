@@ -115,8 +115,8 @@ describe('the readable export', () => {
   test('is an ordinary ZIP of JSON, files and a binder', () => {
     const files = unzipSync(zip);
 
-    expect(Object.keys(files)).toEqual(['files/001 .._Póliza #2 50%.pdf', 'household.json', 'binder.html']);
-    expect(files['files/001 .._Póliza #2 50%.pdf']).toEqual(PDF);
+    expect(Object.keys(files)).toEqual(['files/001 _._Póliza #2 50%.pdf', 'household.json', 'binder.html']);
+    expect(files['files/001 _._Póliza #2 50%.pdf']).toEqual(PDF);
     for (const text of [' 0042 &lt;b&gt;x&amp;amp;y', 'Cabin', 'Confirmation 007', '1,250.00', '%232%2050%25.pdf']) {
       expect(strFromU8(files['binder.html'])).toContain(text);
     }

@@ -23,4 +23,4 @@ const read = async (content, choices) => {
 
 const csv = (rows, options) => Papa.unparse(rows, { newline: '\n', ...options });
 
-export { csv, read, sourceOf };
+export { csv, read };

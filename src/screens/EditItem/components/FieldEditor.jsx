@@ -37,7 +37,7 @@ const FieldEditor = memo(function FieldEditor({ error, field, first, inputs, nex
       {secret && revealed && value !== '' && (
         <IconButton glyph={GLYPH.hide} label={TEXT.vault.field.hide(label)} onPress={() => setRevealed(false)} />
       )}
-      <IconButton glyph="dots-vertical" label={TEXT.vault.form.options(label)} onPress={openMenu} />
+      <IconButton glyph={GLYPH.options} label={TEXT.vault.form.options(label)} onPress={openMenu} />
     </>
   );
   const row = { error, label, right: tools };

@@ -3,11 +3,10 @@ import React from 'react';
 
 import { Row } from '../../../components';
 import { GLYPH } from '../../../modules/icons';
-import { templateOf, titleOf } from '../../../modules/items';
+import { glyphOf, titleOf } from '../../../modules/items';
 import { TEXT } from '../../../modules/strings';
 
 const { import: words, labels } = TEXT.transfer;
-const GLYPHS = { attachment: GLYPH.attach, entry: GLYPH.calendar };
 const SHOWN_CHARS = 80;
 
 const lineOf = ({ label, secret, value }) => {
@@ -25,7 +24,7 @@ const Entry = ({ entry }) => {
     <Row
       accent={entry.pinned}
       caption={[...place, ...fields.map(lineOf)].join('\n')}
-      glyph={kind === 'item' ? templateOf(data.template).glyph : GLYPHS[kind] ?? GLYPH[kind]}
+      glyph={GLYPH.kind[kind] ?? glyphOf(entry)}
       lines={0}
       title={titleOf(entry)}
     />

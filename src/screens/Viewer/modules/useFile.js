@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { fileType } from '../../../modules/attachments/fileType';
+import { failure } from '../../../modules/failure';
 import { wipeTemporary } from '../../../services/temporary';
 import { vault } from '../../../store';
 import { selectTransfer } from '../../../store/files';
@@ -13,7 +14,7 @@ const VIEWS = { pdf: () => import('../dom/PdfView'), picture: () => import('../d
 const load = async (file) => {
   const bytes = await vault.readFile(file);
   const type = fileType(bytes);
-  if (!type) throw Object.assign(new Error('Neither a picture nor a PDF'), { reason: 'unknown' });
+  if (!type) throw failure('unknown');
 
   return { bytes, Content: (await VIEWS[type.kind]()).default, type };
 };
