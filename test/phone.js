@@ -39,4 +39,9 @@ const listen = (event, listener) => {
   return { remove: () => phone.events.off(event, listener) };
 };
 
-export { listen, networkState, phone, resetPhone, setAppState, setNetwork };
+// What iOS presents while a sheet is still closing goes down with it, and never answers. Here it fails instead.
+const present = () => {
+  if (Date.now() < phone.closingUntil) throw new Error('Presented over a sheet that is closing');
+};
+
+export { listen, networkState, phone, present, resetPhone, setAppState, setNetwork };

@@ -1,9 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 
+import { afterSheets } from './sheets';
+import { wipeInbox } from './temporary';
+
 // Resolves to a source that is read by range, so that a file of any size costs little memory, or to null.
 const pickSource = async () => {
-  const { assets, canceled } = await getDocumentAsync({ copyToCacheDirectory: true });
+  await afterSheets();
+  const { assets, canceled } = await getDocumentAsync({ copyToCacheDirectory: true }).finally(wipeInbox);
   if (canceled) return null;
 
   const [{ name, uri }] = assets;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { append } from './modules/append';
 import { rethrowDiskFull } from './modules/diskFull';
 import { apiAnswer, uploadHeaders } from './modules/uploads';
 
@@ -78,8 +79,14 @@ const download = async (name, { url, headers, signal, onProgress }) => {
   }
 };
 
+const write = (name, bytes) =>
+  fillThenMove(name, (file) => {
+    file.create();
+    append(file, bytes);
+  });
+
 const files = {
-  write: (name, bytes) => fillThenMove(name, (file) => file.write(bytes)),
+  write,
   read: async (name) => fileNamed(name).bytes(),
   remove: async (name) => discard(fileNamed(name)),
   list: async () =>

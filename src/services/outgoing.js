@@ -12,9 +12,11 @@ const remove = (name) => {
 // Android's share sheet returns before the other app has read the file, so it stays until the next share or start.
 const outgoingFile = (name) => {
   remove(OUTGOING);
-  new Directory(Paths.cache, OUTGOING).create();
+  const folder = new Directory(Paths.cache, OUTGOING);
+  folder.create();
 
-  return new File(Paths.cache, OUTGOING, name);
+  // The library would leave square brackets as they are, and Android refuses such an address.
+  return new File(`${folder.uri}/${encodeURIComponent(name)}`);
 };
 
 const wipeOutgoing = () => FOLDERS.forEach(remove);

@@ -2,6 +2,7 @@ import { File, FileMode } from 'expo-file-system';
 
 import { rethrowDiskFull } from './modules/diskFull';
 import { pickAssets } from './modules/pickAssets';
+import { afterSheets } from './sheets';
 
 const sourceOf = ({ name, photo, uri }) => {
   const copy = new File(uri);
@@ -21,6 +22,10 @@ const sourceOf = ({ name, photo, uri }) => {
 };
 
 // `from` is 'camera', 'library' or 'files'. Nothing is read until a source is asked for its first `length` bytes.
-const pickFiles = async (from) => (await pickAssets(from).catch(rethrowDiskFull)).map(sourceOf);
+const pickFiles = async (from) => {
+  await afterSheets();
+
+  return (await pickAssets(from).catch(rethrowDiskFull)).map(sourceOf);
+};
 
 export { pickFiles };

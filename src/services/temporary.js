@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { append } from './modules/append';
 import { wipeOutgoing } from './outgoing';
 import { toBase64 } from '../../protocol/bytes';
 
@@ -8,19 +9,23 @@ const VIEWER = 'viewer';
 // The other two are where expo-image-picker and expo-image-manipulator put their copies.
 const FOLDERS = [VIEWER, 'ImagePicker', 'ImageManipulator'];
 
-// Before expo-document-picker makes its copy, iOS makes one in the app's tmp/<bundle id>-Inbox.
-const inboxes = () => {
-  if (Platform.OS !== 'ios') return [];
-  const tmp = new Directory(Paths.cache, '..', '..', 'tmp');
+// Before expo-document-picker makes its copy, iOS makes one in the app's tmp/<bundle id>-Inbox, which stays iOS's own.
+const wipeInbox = () => {
+  if (Platform.OS !== 'ios') return;
+  const tmp = new Directory(Paths.document.parentDirectory, 'tmp');
 
-  return tmp.exists ? tmp.list().filter(({ name }) => name.endsWith('-Inbox')) : [];
+  (tmp.exists ? tmp.list() : [])
+    .filter(({ name }) => name.endsWith('-Inbox'))
+    .flatMap((inbox) => inbox.list())
+    .forEach((copy) => copy.delete());
 };
 
 // Removes everything readable that viewing, picking or sharing has left on the disk.
 const wipeTemporary = () => {
-  [...FOLDERS.map((name) => new Directory(Paths.cache, name)), ...inboxes()]
+  FOLDERS.map((name) => new Directory(Paths.cache, name))
     .filter(({ exists }) => exists)
     .forEach((folder) => folder.delete());
+  wipeInbox();
   wipeOutgoing();
 };
 
@@ -31,7 +36,7 @@ const temporaryUrl = (bytes, mime) => {
 
   try {
     file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+    append(file, bytes);
 
     return `data:${mime};base64,${file.base64Sync()}`;
   } catch {
@@ -41,4 +46,4 @@ const temporaryUrl = (bytes, mime) => {
   }
 };
 
-export { temporaryUrl, wipeTemporary };
+export { temporaryUrl, wipeInbox, wipeTemporary };

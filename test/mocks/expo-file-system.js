@@ -2,20 +2,41 @@
 jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => {
   const { Platform } = require('react-native');
 
-  const { phone } = require('../phone');
+  const { phone, present } = require('../phone');
   const { phoneFetch } = require('../phoneFetch');
 
   phone.fileSystem ??= jest.requireActual('../../node_modules/expo-file-system/mocks/FileSystem');
 
   const NO_SPACE = Platform.select({
-    android: 'java.io.IOException: write failed: ENOSPC (No space left on device)',
+    android: "Unable to write to a file handle: 'No space left on device'",
     ios: 'You can’t save the file because the volume “User” is out of space.',
   });
 
+  const fitting = (content) => (phone.diskFull ? content.slice(0, 1) : content);
+
   class FileSystemFile extends phone.fileSystem.FileSystemFile {
+    constructor(uri) {
+      // Android reads the address with java.net.URI.
+      if (Platform.OS === 'android' && /[ "<>[\\\]^`{|}]/.test(uri)) throw new Error('Illegal character in path');
+      super(uri);
+    }
+
+    // Android makes one system call, and does not look at how much it wrote.
     write(content, options) {
-      super.write(phone.diskFull ? content.slice(0, 1) : content, options);
-      if (phone.diskFull) throw new Error(NO_SPACE);
+      super.write(fitting(content), options);
+      if (phone.diskFull && Platform.OS === 'ios') throw new Error(NO_SPACE);
+    }
+
+    open(mode) {
+      const handle = super.open(mode);
+      const writeBytes = handle.writeBytes.bind(handle);
+
+      handle.writeBytes = (bytes) => {
+        writeBytes(fitting(bytes));
+        if (phone.diskFull) throw new Error(NO_SPACE);
+      };
+
+      return handle;
     }
   }
 
@@ -42,12 +63,18 @@ jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => {
       if (!response.ok) throw new Error(`Unable to download a file: server returned HTTP ${response.status}`);
 
       // Android writes as it reads, so a download that is cut leaves a file behind.
-      file.write(new Uint8Array(0));
-      file.write(new Uint8Array(await response.arrayBuffer()));
+      file.create();
+      file.open().writeBytes(new Uint8Array(await response.arrayBuffer()));
 
       return file.uri;
     }
   }
 
-  return { ...phone.fileSystem, FileSystemDownloadTask, FileSystemFile, FileSystemUploadTask };
+  const pickDirectoryAsync = async () => {
+    present();
+
+    return phone.fileSystem.pickDirectoryAsync();
+  };
+
+  return { ...phone.fileSystem, pickDirectoryAsync, FileSystemDownloadTask, FileSystemFile, FileSystemUploadTask };
 });

@@ -3,12 +3,13 @@ jest.mock('expo-print', () => {
   const { Directory, File, Paths } = require('expo-file-system');
   const { Platform } = require('react-native');
 
-  const { phone } = require('../phone');
+  const { phone, present } = require('../phone');
 
   phone.printed ??= [];
 
   return {
     printAsync: async ({ html }) => {
+      present();
       if (!phone.cancelsPrint) phone.printed.push(html);
       else if (Platform.OS === 'ios') {
         throw Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' });

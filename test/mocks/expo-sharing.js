@@ -2,7 +2,7 @@
 jest.mock('expo-sharing', () => {
   const { File } = require('expo-file-system');
 
-  const { phone } = require('../phone');
+  const { phone, present } = require('../phone');
 
   phone.shared ??= [];
 
@@ -11,6 +11,7 @@ jest.mock('expo-sharing', () => {
     shareAsync: async (url, { mimeType } = {}) => {
       if (!url.startsWith('file:')) throw new Error('Only local file URLs are supported');
 
+      present();
       const file = new File(url);
       phone.shared.push({ bytes: await file.bytes(), mimeType, name: file.name });
     },

@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import React, { useEffect, useRef, useState } from 'react';
 
 import { requests } from './requests';
+import { sheetClosed } from '../../services/sheets';
 
 const Dialog = ({ navigation, route }) => {
   const { id } = route.params;
@@ -12,6 +13,7 @@ const Dialog = ({ navigation, route }) => {
   useEffect(
     () => () => {
       requests.delete(id);
+      sheetClosed();
       request.resolve(result.current);
     },
     [id, request],

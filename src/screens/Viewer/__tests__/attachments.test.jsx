@@ -166,7 +166,7 @@ test('A3: a teen sees that a file is on its way, it opens by itself on arriving,
 
 test('a launch wipes what a crash left behind', async () => {
   const folders = ['viewer', 'outgoing', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
-  if (Platform.OS === 'ios') folders.push('../../tmp/org.example.household-Inbox');
+  if (Platform.OS === 'ios') folders.push('../tmp/org.example.household-Inbox');
   const left = folders.map((folder) => new File(Paths.cache, folder, 'will.pdf'));
   left.forEach((file) => file.create({ intermediates: true }));
 
