@@ -7,12 +7,15 @@ import { CLIPBOARD_MS } from './clipboard.constants';
 // iOS suspends an app about 30 seconds after it leaves the screen, and its timers with it.
 const BEFORE_SUSPENSION_MS = 25_000;
 
+const ANDROID = Platform.OS === 'android';
+
 let clearAt;
 let timer;
 let watcher;
 
 const stop = () => {
   BackgroundTimer.clearTimeout(timer);
+  if (ANDROID) BackgroundTimer.stop();
   watcher?.remove();
 };
 
@@ -25,7 +28,7 @@ const clear = () => {
 
 const schedule = (appState) => {
   const left = clearAt - Date.now();
-  const suspends = Platform.OS === 'ios' && appState === 'background';
+  const suspends = !ANDROID && appState === 'background';
 
   BackgroundTimer.clearTimeout(timer);
   if (left <= 0) clear();
@@ -36,6 +39,8 @@ const copyBriefly = async (text) => {
   await setStringAsync(text);
 
   stop();
+  // Without this wake lock, Android's timer stands still while the screen is off.
+  if (ANDROID) BackgroundTimer.start();
   clearAt = Date.now() + CLIPBOARD_MS;
   watcher = AppState.addEventListener('change', schedule);
   schedule(AppState.currentState);

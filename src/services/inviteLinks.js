@@ -1,11 +1,13 @@
 import { Linking } from 'react-native';
 
-let launched = false;
+let launchedWith;
 
-// The launch address stays the same for as long as the app runs, so it is handed over once.
+// Each launch address is handed over once. Android can open a new window, with a new one, in a running app.
 const watchLinks = (listener) => {
-  if (!launched) Linking.getInitialURL().then((url) => url && listener(url));
-  launched = true;
+  Linking.getInitialURL().then((url) => {
+    if (url && url !== launchedWith) listener(url);
+    launchedWith = url;
+  });
 
   const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
 

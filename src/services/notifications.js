@@ -15,33 +15,32 @@ Notifications.setNotificationHandler({
   }),
 });
 
-const toPermission = ({ canAskAgain, granted }) => {
-  if (granted) return 'granted';
+// Gives Android's channel as the user has left it: they can switch it off and leave the permission on.
+const openChannel = async () =>
+  Platform.OS === 'android'
+    ? Notifications.setNotificationChannelAsync(CHANNEL, {
+        importance: Notifications.AndroidImportance.HIGH,
+        name: TEXT.plans.reminders,
+      })
+    : null;
 
-  return canAskAgain ? 'ask' : 'denied';
+// The channel comes first, since Android 13 shows its question only once the app has one.
+const permissionFrom = async (request) => {
+  const channel = await openChannel();
+  const { canAskAgain, granted, status } = await request();
+  if (!granted) return canAskAgain ? 'ask' : 'denied';
+
+  return status === 'granted' && channel?.importance !== Notifications.AndroidImportance.NONE ? 'granted' : 'denied';
 };
 
-const addChannel = async () => {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    importance: Notifications.AndroidImportance.HIGH,
-    name: TEXT.plans.reminders,
-  });
-};
+const readPermission = () => permissionFrom(Notifications.getPermissionsAsync);
 
-const readPermission = async () => toPermission(await Notifications.getPermissionsAsync());
-
-const askPermission = async () => {
-  // Android 13 shows its question only once the app has a channel.
-  await addChannel();
-
-  return toPermission(await Notifications.requestPermissionsAsync());
-};
+const askPermission = () => permissionFrom(Notifications.requestPermissionsAsync);
 
 const openNotificationSettings = () => Linking.openSettings();
 
 const schedule = async (reminders) => {
-  await addChannel();
+  await openChannel();
   const wanted = new Set(reminders.map(({ id }) => id));
   const stale = (await Notifications.getAllScheduledNotificationsAsync()).filter(
     ({ identifier }) => !wanted.has(identifier),

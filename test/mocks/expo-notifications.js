@@ -1,7 +1,14 @@
 // `phone` is the system's side: what the user answers when asked, and the pending requests by identifier.
 jest.mock('expo-notifications', () => {
   const phone = {
-    reset: () => Object.assign(phone, { answer: 'granted', pending: new Map(), status: 'undetermined' }),
+    reset: () =>
+      Object.assign(phone, {
+        answer: 'granted',
+        asked: 0,
+        channelOff: false,
+        pending: new Map(),
+        status: 'undetermined',
+      }),
   };
   phone.reset();
 
@@ -14,7 +21,7 @@ jest.mock('expo-notifications', () => {
 
   return {
     phone,
-    AndroidImportance: { HIGH: 6 },
+    AndroidImportance: { HIGH: 6, NONE: 2 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     cancelScheduledNotificationAsync: async (identifier) => {
       phone.pending.delete(identifier);
@@ -22,6 +29,7 @@ jest.mock('expo-notifications', () => {
     getAllScheduledNotificationsAsync: async () => [...phone.pending.values()],
     getPermissionsAsync,
     requestPermissionsAsync: () => {
+      phone.asked += 1;
       if (phone.status === 'undetermined') phone.status = phone.answer;
 
       return getPermissionsAsync();
@@ -31,7 +39,12 @@ jest.mock('expo-notifications', () => {
 
       return request.identifier;
     },
-    setNotificationChannelAsync: async (id, channel) => ({ id, ...channel }),
+    // It answers with the channel as stored, whose importance only the user can change.
+    setNotificationChannelAsync: async (id, channel) => ({
+      id,
+      ...channel,
+      ...(phone.channelOff && { importance: 2 }),
+    }),
     setNotificationHandler: () => {},
   };
 });

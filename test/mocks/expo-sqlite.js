@@ -5,11 +5,13 @@ jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
 // The native classes, on a real SQLite.
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => {
   const Database = require('better-sqlite3');
+  const { Platform } = require('react-native');
 
   const { phone } = require('../phone');
 
   const fromColumn = (value) => (Buffer.isBuffer(value) ? new Uint8Array(value) : value);
-  const toParameter = (value) => (Number.isInteger(value) ? BigInt(value) : value);
+  // iOS binds every number as a double.
+  const toParameter = (value) => (Platform.OS === 'android' && Number.isInteger(value) ? BigInt(value) : value);
 
   class NativeStatement {
     async runAsync(database, values, blobs, positional) {

@@ -1,4 +1,12 @@
-// Hermes has only Collator, DateTimeFormat and NumberFormat, so code that needs more must fail here as it would there.
-['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].forEach(
-  (name) => delete Intl[name],
-);
+// What Node has and Hermes lacks, so that code which needs it fails here as it would there.
+const TypedArray = Object.getPrototypeOf(Int8Array);
+
+[
+  [Intl, 'DisplayNames ListFormat Locale PluralRules RelativeTimeFormat Segmenter supportedValuesOf'],
+  [Intl.DateTimeFormat.prototype, 'formatRange formatRangeToParts'],
+  [Intl.NumberFormat.prototype, 'formatRange formatRangeToParts formatToParts'],
+  [Array.prototype, 'toSorted'],
+  [TypedArray.prototype, 'toReversed toSorted with'],
+  [Set.prototype, 'difference intersection isDisjointFrom isSubsetOf isSupersetOf symmetricDifference union'],
+  [globalThis, 'crypto FinalizationRegistry SharedArrayBuffer WebAssembly'],
+].forEach(([owner, names]) => names.split(' ').forEach((name) => delete owner[name]));

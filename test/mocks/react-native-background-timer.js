@@ -1,4 +1,6 @@
 jest.mock('react-native-background-timer', () => {
+  const { phone } = require('../phone');
+
   const timers = new Set();
 
   // A minute's timer must not keep a finished test file alive.
@@ -12,6 +14,11 @@ jest.mock('react-native-background-timer', () => {
 
   return {
     __esModule: true,
-    default: { clearTimeout: (timer) => timers.delete(timer) && clearTimeout(timer), setTimeout: start },
+    default: {
+      clearTimeout: (timer) => timers.delete(timer) && clearTimeout(timer),
+      setTimeout: start,
+      start: () => (phone.wakeLock = true),
+      stop: () => (phone.wakeLock = false),
+    },
   };
 });

@@ -15,6 +15,8 @@ const useAutoLock = () => {
 
   useEffect(() => {
     hideFromSwitcher();
+    // Android can rebuild the app's window, as after a change of text size, and then nothing here heard it come back.
+    if (AppState.currentState === 'active') dispatch(appStateChanged('active'));
     const subscription = AppState.addEventListener('change', (appState) => dispatch(appStateChanged(appState)));
 
     return () => subscription.remove();

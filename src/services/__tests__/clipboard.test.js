@@ -1,7 +1,7 @@
 import { getStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
 
-import { setAppState } from '../../../test/phone';
+import { phone, setAppState } from '../../../test/phone';
 import { copyBriefly } from '../clipboard';
 
 const after = async (seconds) => {
@@ -32,7 +32,9 @@ test('in the background it clears at 60 seconds, or on iOS before the app is sus
 
   expect(await after(24)).toBe('secret');
   expect(await after(1)).toBe(Platform.OS === 'ios' ? '' : 'secret');
+  expect(Boolean(phone.wakeLock)).toBe(Platform.OS === 'android');
   expect(await after(35)).toBe('');
+  expect(phone.wakeLock).toBeFalsy();
 });
 
 test('coming back early leaves the rest of the minute', async () => {

@@ -1,7 +1,7 @@
 import { setNetwork } from '../../../test/phone';
 import { isMetered, onConnected } from '../network';
 
-test('it tells mobile data from Wi-Fi, and says when a network comes back', async () => {
+test('it tells mobile data from Wi-Fi, and says when a network comes back, once', async () => {
   const listener = jest.fn();
   onConnected(listener);
 
@@ -10,6 +10,7 @@ test('it tells mobile data from Wi-Fi, and says when a network comes back', asyn
   setNetwork('NONE');
   expect(listener).not.toHaveBeenCalled();
 
+  setNetwork('CELLULAR');
   setNetwork('CELLULAR');
   expect(listener).toHaveBeenCalledTimes(1);
   expect(await isMetered()).toBe(true);

@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import React from 'react';
 import { Platform } from 'react-native';
 
 import { phone, setAppState } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
+import { App } from '../../../App';
 import { keystore } from '../../../services/keystore';
 import { vault } from '../../../store';
 
@@ -61,6 +63,21 @@ test('V8: the app is covered while it is away, and a shown secret is masked on r
 
   expect(screen.getByRole('button', { name: 'Show Password' })).toBeVisible();
   expect(screen.queryByText('wolfsbane-42', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a window that the system rebuilt while the app was away is uncovered, and hidden from the switcher', async () => {
+  await renderApp();
+  setAppState('background');
+  await screen.findByTestId('cover');
+
+  screen.unmount();
+  Object.assign(phone, { screenProtected: false, switcherProtected: false });
+  setAppState('active');
+  render(<App />);
+
+  await heading('Maple Street');
+  await waitFor(() => expect(screen.queryByTestId('cover')).toBeNull());
+  expect(Platform.OS === 'ios' ? phone.switcherProtected : phone.screenProtected).toBe(true);
 });
 
 test('showing the phrase and turning the lock off each need a fresh unlock', async () => {

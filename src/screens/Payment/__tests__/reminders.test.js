@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { phone } from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
 
 import { synced } from '../../../../test/household';
 import { setAppState } from '../../../../test/phone';
@@ -53,6 +54,41 @@ test('acceptance 8: with notifications denied, a payment due tomorrow shows a ba
   reopen();
   await expectFirst(`${shiftDay(today(), 1)}T09:00`);
   expect(screen.queryByText('A payment is due')).toBeNull();
+});
+
+test('notifications are asked for on saving a payment, once, and after a refusal Settings leads to the system', async () => {
+  phone.answer = 'denied';
+  await renderApp(adding(payment({ nextDue: '2099-01-31' })));
+  await press(/Home loan/);
+  expect(phone.asked).toBe(0);
+
+  for (const note of ['Refused here', 'Not asked again']) {
+    await press('Edit');
+    fireEvent.changeText(await screen.findByLabelText('Note'), note);
+    await press('Save');
+    await screen.findByText(note);
+    await waitFor(() => expect(phone.asked).toBe(1));
+  }
+
+  await press('Back');
+  await press('Settings');
+  await press(/^Notifications/);
+  expect([phone.asked, Linking.openSettings.mock.calls.length]).toEqual([1, 1]);
+});
+
+test('Settings asks for notifications too, and on Android a silenced channel brings the banner back', async () => {
+  const day = shiftDay(today(), 1);
+  await renderApp(adding(payment({ nextDue: day, remindDaysBefore: 0 })));
+  await screen.findByText('A payment is due');
+  await press('Settings');
+  await press(/^Notifications/);
+  await expectFirst(`${day}T09:00`);
+  expect(screen.queryByText('A payment is due', { includeHiddenElements: true })).toBeNull();
+  if (Platform.OS === 'ios') return;
+
+  phone.channelOff = true;
+  reopen();
+  await screen.findByText('A payment is due', { includeHiddenElements: true });
 });
 
 test('D3, D5: a synced payment is scheduled, then moved to a new zone and topped up when the app is opened', async () => {
