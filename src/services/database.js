@@ -1,15 +1,8 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { SET_UP } from './database.constants';
 import { rethrowDiskFull } from './modules/diskFull';
 import { openAlone } from './soleUser';
-
-// A commit is on the disk before it resolves (iOS needs fullfsync for that), and deleted rows leave no trace.
-const SET_UP = `
-  PRAGMA journal_mode = TRUNCATE;
-  PRAGMA synchronous = FULL;
-  PRAGMA fullfsync = ON;
-  PRAGMA secure_delete = ON;
-`;
 
 let connecting;
 

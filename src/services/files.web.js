@@ -33,7 +33,8 @@ const transfer = (method, { url, headers, signal, onProgress }, body) =>
     request.onloadend = () => signal?.removeEventListener('abort', abort);
     signal?.addEventListener('abort', abort);
 
-    request.send(body);
+    // Plain bytes would be copied on the main thread.
+    request.send(body && new Blob([body]));
   });
 
 const answerOf = (request) => apiAnswer(request.status, request.getAllResponseHeaders().match(/^[^:\s]+/gm) ?? []);

@@ -3,13 +3,16 @@ import { Platform } from 'react-native';
 // A sheet's fade, with some to spare. No event tells of its end.
 const CLOSING_MS = 600;
 
-let closing;
+let closedAt = -Infinity;
 
 const sheetClosed = () => {
-  if (Platform.OS === 'ios') closing = new Promise((resolve) => setTimeout(resolve, CLOSING_MS));
+  closedAt = performance.now();
 };
 
 // On iOS, a picker or share sheet that opens over a closing sheet is dismissed with it, and then never answers.
-const afterSheets = async () => closing;
+const afterSheets = async () => {
+  const left = closedAt + CLOSING_MS - performance.now();
+  if (Platform.OS === 'ios' && left > 0) await new Promise((resolve) => setTimeout(resolve, left));
+};
 
 export { afterSheets, sheetClosed };
