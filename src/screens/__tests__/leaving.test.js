@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { renderApp } from '../../../test/renderApp';
-import { sees, signInAs, tap, tapAs, typeIn } from '../../../test/taps';
+import { sees, signInAs, tap, typeIn } from '../../../test/taps';
 import { vault } from '../../store';
 
 const listening = jest.spyOn(BackHandler, 'addEventListener');
@@ -45,7 +45,7 @@ test('Back during a save asks nothing, and the form closes once, whatever lies o
   await systemBackTo('Shed alarm');
 
   await tap('Back');
-  await tapAs('tab', 'Checklists');
+  fireEvent.press(await screen.findByLabelText('Checklists'));
   await tap('New checklist');
   await typeIn('Title', 'Go-bag');
   await typeIn('Entry 1', 'Torch');
