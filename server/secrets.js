@@ -1,8 +1,18 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
 
 const randomHex = (bytes) => randomBytes(bytes).toString('hex');
 
-// Tokens, codes and purchase ids are stored only as this.
-const fingerprint = (...parts) => createHash('sha256').update(JSON.stringify(parts)).digest('hex');
+// 16 hex digits. Unlike randomBytes, randomInt draws on a pool, which matters once for every commit.
+const randomTag = () =>
+  [0, 1]
+    .map(() =>
+      randomInt(2 ** 32)
+        .toString(16)
+        .padStart(8, '0'),
+    )
+    .join('');
 
-export { fingerprint, randomHex };
+// Tokens, codes and purchase ids are stored only as this.
+const fingerprint = (...parts) => hash('sha256', JSON.stringify(parts));
+
+export { fingerprint, randomHex, randomTag };

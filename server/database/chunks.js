@@ -1,8 +1,9 @@
 // Keeps a statement under both databases' limits on parameters.
 const CHUNK = 500;
 
-const chunks = (list) =>
-  Array.from({ length: Math.ceil(list.length / CHUNK) }, (_, index) => list.slice(index * CHUNK, (index + 1) * CHUNK));
+function* chunks(list) {
+  for (let start = 0; start < list.length; start += CHUNK) yield list.slice(start, start + CHUNK);
+}
 
 const insertAll = async (db, table, rows) => {
   for (const chunk of chunks(rows)) await db.insertInto(table).values(chunk).execute();

@@ -1,5 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { shortcuts } from './prepared.js';
+
 const BATCH = 64;
 
 // Jobs that arrive together share one transaction, and so one wait for the disk. None is answered before it commits.
@@ -25,6 +27,7 @@ const createGroupCommit = (db, { rollBack, run }) => {
   const commit = async (connection, batch) => {
     const outcomes = [];
 
+    shortcuts.set(connection, run);
     run('begin immediate');
     for (const task of batch) outcomes.push(await attempt(connection, task));
     run('commit');

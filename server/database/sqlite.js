@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 
 import { createGroupCommit } from './groupCommit.js';
+import { shortcuts } from './prepared.js';
 import { BoundedMap } from '../BoundedMap.js';
 
 // `source` is a path, or the bytes of a database to hold in memory.
@@ -16,9 +17,18 @@ const openSqlite = (source) => {
 
   const statements = new BoundedMap(200);
   const prepare = (text) => statements.get(text) ?? statements.set(text, handle.prepare(text)).get(text);
-  const run = (text) => prepare(text).run();
+  const run = (text, parameters = []) => {
+    const statement = prepare(text);
+    if (statement.reader) return statement.all(parameters);
+
+    statement.run(parameters);
+
+    return [];
+  };
 
   const db = new Kysely({ dialect: new SqliteDialect({ database: { close: () => {}, prepare } }) });
+  // While a transaction is open, a query from outside it would see what is not yet on the disk.
+  shortcuts.set(db, (text, parameters) => (handle.inTransaction ? undefined : run(text, parameters)));
 
   return {
     db,

@@ -3,7 +3,7 @@ import { SqliteAdapter } from 'kysely';
 import { loadHead, requireMember, selectHousehold } from './access.js';
 import { removeLitter } from '../blobs/litter.js';
 import { prepared } from '../database/prepared.js';
-import { randomHex } from '../secrets.js';
+import { randomTag } from '../secrets.js';
 
 // The changing columns of a household that holds nothing.
 const EMPTY = {
@@ -53,7 +53,7 @@ const runLocked = async ({ database, heads }, db, id, job) => {
   const committed = household?.seq !== before;
 
   if (committed) {
-    household.tag = randomHex(8);
+    household.tag = randomTag();
     await saveHousehold(db, household);
     await saveCommit(db, household);
     if (Math.floor(household.seq / REMEMBERED) > Math.floor(before / REMEMBERED)) await forgetOldCommits(db, household);

@@ -1,3 +1,5 @@
+import * as z from 'zod/mini';
+
 import { ROUTES } from './routes.js';
 import { API_VERSION, HEADER } from '../../protocol/api.js';
 import { LIMITS } from '../../protocol/limits.js';
@@ -43,6 +45,7 @@ const registerApi = (app, context) => {
   for (const [name, { handle, hourly, large, needs = 'household', schema }] of Object.entries(ROUTES)) {
     const [method, url] = name.split(' ');
     const source = method === 'GET' ? 'query' : 'body';
+    const compiled = schema && z.compile(schema);
 
     app.route({
       method,
@@ -57,7 +60,7 @@ const registerApi = (app, context) => {
       handler: async (request, reply) => {
         const call = Object.assign(request.caller, { reply, request });
         if (url.includes(':id')) call.id = parse(id, request.params.id, 'id');
-        if (schema) call.input = parse(schema, request[source] ?? {}, source);
+        if (schema) call.input = parse(compiled, request[source] ?? {}, source);
 
         return (await handle(context, call)) ?? {};
       },

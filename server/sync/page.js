@@ -34,13 +34,21 @@ const countJoins = prepared((db, { household }) =>
   db.selectFrom('joins').select(db.fn.countAll().as('count')).where('household', '=', household),
 );
 
+const visible = (db, range) => between(db, 'records', range).where('category', 'in', range.categories);
+
+const findSizes = prepared(
+  (db, range) =>
+    visible(db, range)
+      .select(['seq', 'chars'])
+      .limit(LIMITS.pullRecords + 1),
+  'categories',
+);
+
+const findRecords = prepared((db, range) => visible(db, range).select(AS_JSON), 'categories');
+
 // Sizes are read first, from the index, so that a page of large rows is never loaded only to be cut.
-const readRecords = async (db, range, categories) => {
-  const visible = (bounds) => between(db, 'records', bounds).where('category', 'in', categories);
-  const sizes = await visible(range)
-    .select(['seq', 'chars'])
-    .limit(LIMITS.pullRecords + 1)
-    .execute();
+const readRecords = async (db, range) => {
+  const sizes = await findSizes(db, range);
 
   let chars = 0;
   const cut = sizes.findIndex(
@@ -48,11 +56,7 @@ const readRecords = async (db, range, categories) => {
   );
   const more = cut > 0;
   const cursor = more ? sizes[cut - 1].seq : range.until;
-  const rows = sizes.length
-    ? await visible({ ...range, until: cursor })
-        .select(AS_JSON)
-        .execute()
-    : [];
+  const rows = sizes.length ? await findRecords(db, { ...range, until: cursor }) : [];
 
   return { records: rows.map(({ json }) => json).join(), cursor, more };
 };
@@ -60,9 +64,15 @@ const readRecords = async (db, range, categories) => {
 // Gives JSON text. Everything is bounded by the sequence number, and filtered by the head, that were read together
 // before it. A row that changes meanwhile takes a later number, and so comes with the next pull.
 const readPage = async ({ db, now }, { head, household }, member, { roster = 0, since }) => {
-  const range = { household: household.id, member, since, until: household.seq };
+  const range = {
+    categories: visibleCategories(head, member),
+    household: household.id,
+    member,
+    since,
+    until: household.seq,
+  };
   const admin = isAdmin(head, member);
-  const { cursor, more, records } = await readRecords(db, range, visibleCategories(head, member));
+  const { cursor, more, records } = await readRecords(db, range);
 
   const rest = {
     cursor,
