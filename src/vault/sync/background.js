@@ -11,10 +11,17 @@ const SNAPSHOT_DELAY_MS = 2000;
 const MOST_PATIENCE = 16;
 
 // Runs `task` whenever it is kicked, one run at a time. After a failure it backs off, and kicks wait for that.
+// With a `delay` it runs only once kicks have stopped for that long.
 const createWorker = ({ clock }, task, delay = 0) => {
   let [again, failures, running, timer] = [false, 0, false, undefined];
 
+  const rest = () => {
+    clock.clearTimeout(timer);
+    timer = undefined;
+  };
+
   const later = (wait) => {
+    rest();
     timer = clock.setTimeout(() => {
       timer = undefined;
       run();
@@ -38,12 +45,8 @@ const createWorker = ({ clock }, task, delay = 0) => {
 
   const kick = () => {
     if (running) again = true;
-    else if (timer === undefined) (delay ? later : run)(delay);
-  };
-
-  const rest = () => {
-    clock.clearTimeout(timer);
-    timer = undefined;
+    else if (delay) later(delay);
+    else if (timer === undefined) run();
   };
 
   return { kick, rest };
@@ -73,7 +76,12 @@ const startBackground = (vault) => {
 
       return JOIN_POLL_MS;
     }),
-    createWorker(vault.ports, () => refreshSnapshot(vault), SNAPSHOT_DELAY_MS),
+    // Each page of a long pull would outdate the whole snapshot again.
+    createWorker(
+      vault.ports,
+      async () => void (vault.meta.sync.behind || (await refreshSnapshot(vault))),
+      SNAPSHOT_DELAY_MS,
+    ),
   ];
 
   const kick = () => vault.opened && workers.forEach((worker) => worker.kick());

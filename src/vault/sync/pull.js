@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
 import { isNews, receive } from './receive.js';
-import { request, seenBy, settle, TIMEOUT_MS } from './request.js';
+import { settle } from './request.js';
 import { canSee, newestKey } from '../../../protocol/roster.js';
 import { mapInBatches } from '../async.js';
 import { headOf } from '../context.js';
@@ -19,10 +19,6 @@ const SYNC_TIME_MS = 60000;
 
 const openAll = (vault, envelopes) =>
   mapInBatches(envelopes, async (envelope) => ({ envelope, row: await openRow(vault, envelope) }));
-
-const isPage = (page) =>
-  [page.records, page.entries, page.grants, page.missingBlobs, page.missingGrants].every(Array.isArray) &&
-  [page.cursor, page.now, page.totals?.items, page.totals?.attachments].every(Number.isFinite);
 
 // Tries again the rows that waited for a key. Call it inside `exclusive`.
 const unlockRows = async (vault) => {
@@ -92,25 +88,15 @@ const takeRoster = async (vault, epoch, before, page) => {
   return true;
 };
 
-// Pulls one page, and gives true if the device is now up to date.
-const pull = async (vault, { patience = 1, wait = 0 } = {}) => {
+// Pulls one page, and gives true if the device is now up to date. `pages` is from `createPages`.
+const pull = async (vault, pages) => {
   const { epoch } = vault;
   const { roster, sync } = vault.meta;
-  const seen = seenBy(vault);
-  const query = `since=${sync.cursor}&roster=${roster.hashes.length}&wait=${sync.behind ? 0 : wait}${
-    seen ? `&seen=${seen}` : ''
-  }`;
 
-  const { wakes } = vault;
-  const page = await request(vault, 'GET', `/sync?${query}`, {
-    poll: wait > 0,
-    timeout: TIMEOUT_MS * patience + wait * 1000,
-  })
-    // A poll that `wake` ended has not failed.
-    .catch((error) => (wait > 0 && vault.wakes !== wakes ? undefined : Promise.reject(error)));
+  const page = await pages.next();
   if (!page) return true;
-  if (!isPage(page)) throw new VaultError('offline');
   if (vault.epoch !== epoch || !(await takeRoster(vault, epoch, roster.head, page))) return false;
+  if (page.more && vault.epoch === epoch) pages.readAhead(page);
 
   // Another pull may have got here first, and a new category sends the cursor back.
   const ifCurrent = (task) =>

@@ -119,7 +119,7 @@ const push = async (vault, { patience = 1 } = {}) => {
       await commit(vault, { put: operations.flatMap((operation) => acknowledged(operation, 0, undefined)) });
     }
 
-    return { epoch: vault.meta.sync.enabled && vault.epoch, operations, seen: seenBy(vault) };
+    return { epoch: vault.meta.sync.enabled && vault.epoch, operations, seen: seenBy(vault.meta.sync) };
   });
 
   if (operations.length > 0 && epoch === vault.epoch) {

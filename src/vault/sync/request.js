@@ -64,6 +64,6 @@ const request = async (vault, method, path, { body, poll, timeout = TIMEOUT_MS, 
 const settle = (vault, epoch, task) => vault.exclusive(() => (vault.epoch === epoch ? task() : undefined));
 
 // The newest commits that this device has seen. A server that does not know one of them was restored or reset.
-const seenBy = ({ meta: { sync } }) => [...new Set([sync.pulled, sync.pushed])].filter(Boolean).join(',') || undefined;
+const seenBy = ({ pulled, pushed }) => [...new Set([pulled, pushed])].filter(Boolean).join(',') || undefined;
 
 export { abortable, addressOf, request, seenBy, settle, TIMEOUT_MS };

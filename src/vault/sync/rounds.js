@@ -1,3 +1,4 @@
+import { createPages } from './pages.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 import { attempt } from './recover.js';
@@ -23,9 +24,11 @@ const stalled = (vault) => {
 
 // Pulls until the device is up to date. A change that interrupted the last pull is stored before the next one starts.
 const pullAll = async (vault, options) => {
+  const pages = createPages(vault, options);
+
   for (let idle = 0; await vault.exclusive(() => isConnected(vault)); ) {
     const { cursor } = vault.meta.sync;
-    if (await attempt(vault, () => pull(vault, options))) return;
+    if (await attempt(vault, () => pull(vault, pages))) return;
 
     idle = vault.meta.sync.cursor > cursor ? 0 : idle + 1;
     if (idle === ROUNDS) throw stalled(vault);
