@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 
-import { leanCall } from './leanClient.js';
+import { leanGet } from './leanGet.js';
 import { LIMITS } from '../../../protocol/limits.js';
 import { insertAll } from '../../database/chunks.js';
 import { openSqlite } from '../../database/sqlite.js';
@@ -47,7 +47,7 @@ const waitingDevices = async (lab, { households }) => {
     group.polls = [];
     const path = `/sync?since=${group.cursor}&wait=${LIMITS.waitSeconds}`;
     await Promise.all(
-      group.devices.map((device) => new Promise((sent) => group.polls.push(leanCall(device, path, undefined, sent)))),
+      group.devices.map((device) => new Promise((sent) => group.polls.push(leanGet(device, path, sent)))),
     );
   }
 

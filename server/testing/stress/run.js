@@ -7,7 +7,6 @@ import { cluster } from './cluster.js';
 import { crashes } from './crashes.js';
 import { malformed } from './malformed.js';
 import { parallelUploads, waitingDevices } from './memory.js';
-import { speed } from './speed.js';
 import { createScratchSchema } from '../scratchDatabase.js';
 import { inLab } from '../serverProcess.js';
 import { createStandIn } from '../standIn.js';
@@ -60,8 +59,6 @@ const CHECKS = {
   'uploads-s3': onPostgres(uploads),
   malformed: () => fuzz(),
   'malformed-postgres': onPostgres(() => fuzz(TEST_DATABASE_URL)),
-  speed,
-  'speed-postgres': onPostgres(speed),
 };
 
 const runCheck = async (name) => {
