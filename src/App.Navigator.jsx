@@ -4,13 +4,14 @@ import PropTypes from 'prop-types';
 import React, { useState } from 'react';
 
 import { Redirects } from './App.Redirects';
+import { SCENES } from './App.Scenes';
 import { style } from './App.style';
 import { Tabs } from './App.Tabs';
 import { Dialog } from './components/Dialog';
 import { Entitlement } from './components/Entitlement';
 import { InviteLinks } from './components/InviteLinks';
 import { Reminders } from './components/Reminders';
-import { Inert, Scene } from './components/Scene';
+import { Inert } from './components/Scene';
 import { ROUTES } from './screens/routes';
 import { navigationTheme, useTheme } from './theme';
 
@@ -58,10 +59,8 @@ const Navigator = ({ stage }) => {
     >
       <Stack.Navigator initialRouteName={first} screenLayout={screenLayout} screenOptions={screenOptions}>
         {stage === 'ready' && <Stack.Screen component={Tabs} name="tabs" />}
-        {routes.map(({ load, name }) => (
-          <Stack.Screen key={name} name={name}>
-            {(props) => <Scene {...props} load={load} />}
-          </Stack.Screen>
+        {routes.map(({ name }) => (
+          <Stack.Screen component={SCENES[name]} key={name} name={name} />
         ))}
         <Stack.Screen component={Dialog} name="dialog" />
       </Stack.Navigator>

@@ -4,9 +4,10 @@ import { Platform, useWindowDimensions } from 'react-native';
 import StyleSheet from 'react-native-extended-stylesheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SCENES } from './App.Scenes';
 import { style } from './App.style';
 import { Icon, View } from './components';
-import { Inert, Scene } from './components/Scene';
+import { Inert } from './components/Scene';
 import { ROUTES } from './screens/routes';
 import { useTheme } from './theme';
 
@@ -48,9 +49,7 @@ const Tabs = () => {
   return (
     <Tab.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
       {TABS.map((tab) => (
-        <Tab.Screen key={tab.name} name={tab.name} options={optionsOf(tab)}>
-          {(props) => <Scene {...props} load={tab.load} />}
-        </Tab.Screen>
+        <Tab.Screen component={SCENES[tab.name]} key={tab.name} name={tab.name} options={optionsOf(tab)} />
       ))}
     </Tab.Navigator>
   );

@@ -1,14 +1,15 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
 const NONE = [];
+const COPIES = 'copies';
 const TRASH = 'trash';
 
 const isSameList = (a, b) => a?.length === b.length && a.every((record, index) => record === b[index]);
 
 let lastGroups = new Map();
 
-// One pass files each record under its kind and its parent, or in the trash. A list that did not change keeps its
-// identity, so that ticking a box does not redraw 5,000 items.
+// One pass files each record under its kind, its parent and the conflict copies, or in the trash. A list that did not
+// change keeps its identity, so that ticking a box does not redraw 5,000 items.
 const groupRecords = lruMemoize((records) => {
   const groups = new Map();
   const file = (key, record) => (groups.get(key) ?? groups.set(key, []).get(key)).push(record);
@@ -18,6 +19,7 @@ const groupRecords = lruMemoize((records) => {
 
     file(live ? record.kind : TRASH, record);
     if (live && record.parent) file(record.parent, record);
+    if (live && record.conflictOf && !record.locked) file(COPIES, record);
   }
   groups.forEach((list, key) => isSameList(lastGroups.get(key), list) && groups.set(key, lastGroups.get(key)));
 
@@ -34,6 +36,8 @@ const selectLive = (state, kind) => selectGroup(state, kind);
 
 const selectChildren = (state, parent) => selectGroup(state, parent);
 
+const selectCopies = (state) => selectGroup(state, COPIES);
+
 const selectTrashed = (state) => selectGroup(state, TRASH);
 
-export { selectChildren, selectLive, selectRecord, selectRecords, selectTrashed };
+export { selectChildren, selectCopies, selectLive, selectRecord, selectRecords, selectTrashed };

@@ -2,15 +2,11 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { listDrafts } from './drafts';
 import { vault } from './engine';
-import { selectRecords } from './records';
+import { selectCopies, selectRecords } from './records';
 import { selectCategories, selectSync, selectTransfers } from './selectors';
 import { summariseSync } from '../modules/syncStatus';
 
 const OUTGOING = ['uploading', 'unsent'];
-
-const selectCopies = createSelector([selectRecords], (records) =>
-  Object.values(records).filter(({ conflictOf, locked, state }) => conflictOf && state === 'live' && !locked),
-);
 
 const selectCopyOf = (state, id) => selectCopies(state).find(({ conflictOf }) => conflictOf === id);
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import { firstProblem } from './foundItem.js';
 import { refusal } from './refusal.js';
@@ -12,34 +12,38 @@ import { TEXT } from '../strings/index.js';
 
 const { refused, skips } = TEXT.transfer;
 const text = z.string();
+const optionalText = z.optional(text);
+const categoryName = text.check(z.trim(), z.minLength(1), z.maxLength(LIMITS.nameChars));
+const mime = text.check(z.regex(/^(application\/pdf|image\/(gif|jpeg|png|webp))$/));
 
-const categoriesSchema = z.array(z.object({ id: text, kind: text, name: text.trim().min(1).max(LIMITS.nameChars) }));
+const categoriesSchema = z.array(z.object({ id: text, kind: text, name: categoryName }));
 
 const recordSchema = z.object({
   category: text,
-  data: z.looseObject({ origin: text.optional() }),
-  file: text.optional(),
+  data: z.looseObject({ origin: optionalText }),
+  file: optionalText,
   id: text,
   kind: z.enum(['attachment', 'checklist', 'entry', 'item', 'payment', 'trip']),
-  parent: text.optional(),
-  pinned: z.boolean().optional(),
-  ticked: z.array(text).default([]),
+  parent: optionalText,
+  pinned: z.optional(z.boolean()),
+  ticked: z._default(z.array(text), []),
 });
 
 // The file may have been edited by hand, so each record meets the rules of the form that makes it.
 const DATA_SCHEMAS = {
-  attachment: z.looseObject({ mime: text.regex(/^(application\/pdf|image\/(gif|jpeg|png|webp))$/), name: text }),
-  checklist: z.looseObject({ entries: z.array(z.looseObject({ id: text })) }).pipe(checklistSchema),
+  attachment: z.looseObject({ mime, name: text }),
+  checklist: z.pipe(z.looseObject({ entries: z.array(z.looseObject({ id: text })) }), checklistSchema),
   // An entry stays in its trip even after the trip's dates have moved away from it.
   entry: entrySchema({ endDate: '2999-12-01', startDate: '1900-02-01' }),
-  item: z
-    .looseObject({
-      about: text.optional(),
-      fields: z.array(z.looseObject({ key: text.optional(), label: text, secret: z.boolean(), value: text })),
-      notes: text.optional(),
+  item: z.pipe(
+    z.looseObject({
+      about: optionalText,
+      fields: z.array(z.looseObject({ key: optionalText, label: text, secret: z.boolean(), value: text })),
+      notes: optionalText,
       title: text,
-    })
-    .transform(itemData),
+    }),
+    z.transform(itemData),
+  ),
   payment: paymentSchema(),
   trip: tripSchema,
 };

@@ -5,10 +5,11 @@ import { useSelector } from 'react-redux';
 
 import { Overview } from './components/Overview';
 import { Result } from './components/Result';
+import { Search } from './components/Search';
 import { SearchSummary } from './components/SearchSummary';
 import { Shortcuts } from './components/Shortcuts';
 import { useSearch } from './modules/useSearch';
-import { ListScreen, SearchBox, Section } from '../../components';
+import { ListScreen, Section } from '../../components';
 import { useAddItem } from '../../components/itemHooks';
 import { ItemRow } from '../../components/ItemRow';
 import { GLYPH } from '../../modules/icons';
@@ -26,7 +27,7 @@ const Home = ({ navigation }) => {
   const [query, setQuery] = useState('');
   const [allPinned, setAllPinned] = useState(false);
   const { found, prepare } = useSearch(query);
-  const { category, home, search, showAll } = TEXT.vault;
+  const { category, home, showAll } = TEXT.vault;
 
   const morePinned = pinned.length > FEW_PINNED && {
     text: allPinned ? home.showFewer : showAll(pinned.length),
@@ -48,7 +49,7 @@ const Home = ({ navigation }) => {
       // Each keystroke draws every mounted result again, so few are kept beyond the screen.
       windowSize={3}
     >
-      <SearchBox label={search.label} value={query} onChange={setQuery} onFocus={prepare} />
+      <Search onChange={setQuery} onFocus={prepare} />
       {found ? <SearchSummary found={found} /> : <Shortcuts />}
       {!found && pinned.length > 0 && <Section action={morePinned || undefined} title={home.pinned} />}
     </ListScreen>

@@ -1,14 +1,13 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { prepareSearch, searchForgiving, searchItems } from '../../../modules/search';
-import { selectRecords } from '../../../store';
+import { selectRecords, vault } from '../../../store';
 
 // `found` is undefined while nothing is sought. It is `guessing` while a typo is looked for, and `close` after.
-const useSearch = (typed) => {
-  const records = useSelector(selectRecords);
-  const query = useDeferredValue(typed);
-  const exact = useMemo(() => (query.trim() ? searchItems(records, query) : undefined), [query, records]);
+const useSearch = (query) => {
+  const records = useSelector((state) => (query.trim() ? selectRecords(state) : undefined));
+  const exact = useMemo(() => records && searchItems(records, query), [query, records]);
   const [guess, setGuess] = useState();
 
   useEffect(() => {
@@ -27,7 +26,7 @@ const useSearch = (typed) => {
 
   const forgiven = guess?.exact === exact ? guess : { ...exact, guessing: true };
 
-  return { found: exact?.total === 0 ? forgiven : exact, prepare: () => prepareSearch(records) };
+  return { found: exact?.total === 0 ? forgiven : exact, prepare: () => prepareSearch(vault.getRecords()) };
 };
 
 export { useSearch };
