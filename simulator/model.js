@@ -23,15 +23,17 @@ const createModel = () => {
 
   model.save = (phone, details) => {
     const token = `t${saves.size}`;
-    saves.set(token, { phone, ...details });
+    saves.set(token, { closed: [], phone, ...details });
 
     return token;
   };
 
-  // An edit is gone for good only if the server lost it and its author's phone was also shut out of the household.
+  // An edit is gone for good only if the server lost it and its author's phone also lost a category that it was in.
   model.serverRestored = () => saves.forEach((save) => (save.rolledBack = true));
-  model.shutOut = (phone) => saves.forEach((save) => save.phone === phone && (save.shutOut = true));
-  model.isExcused = ({ excuse, rolledBack, shutOut }) => excuse || (rolledBack && shutOut);
+  model.shutOut = (phone, categories) =>
+    saves.forEach((save) => save.phone === phone && save.closed.push(...categories));
+  model.isShutOut = ({ closed, places }) => closed.some((category) => places.has(category));
+  model.isExcused = (save) => save.excuse || (save.rolledBack && model.isShutOut(save));
 
   // Every pull is checked against the roster that the server itself names.
   const heads = new Map();

@@ -15,7 +15,7 @@ const FAMILY = weighted({ ...CONTENT_ACTIONS, ...SYNC_ACTIONS, ...FAMILY_ACTIONS
 const observe = (world) => {
   for (const phone of world.phones) {
     const seen = phone.device.getState().household?.categories.map(({ id }) => id) ?? [];
-    if (phone.seen?.some((id) => !seen.includes(id))) world.model.shutOut(phone);
+    world.model.shutOut(phone, phone.seen?.filter((id) => !seen.includes(id)) ?? []);
     phone.seen = seen;
     world.model.checkSight(phone);
   }

@@ -95,7 +95,7 @@ const checkSurvival = async ({ model }, fresh, outsiders) => {
 
     assert(records.length > 0, `${token} was lost`);
     assert(
-      records.some(({ state }) => state === 'live') || save.shutOut,
+      records.some(({ state }) => state === 'live') || model.isShutOut(save),
       `${token} is in the trash, but nobody who saw it deleted it`,
     );
     if (save.bytes)

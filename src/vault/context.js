@@ -21,6 +21,7 @@ const EMPTY_META = {
   counter: 1,
   device: null,
   entitlement: null,
+  former: null,
   intents: [],
   joining: null,
   keys: {},
@@ -35,8 +36,9 @@ const EMPTY_META = {
 
 const emptyData = () => ({
   attachments: undefined,
-  // Ids of children, by parent. It only grows; `held` says what exists.
+  // Ids of children by parent, and of conflict copies by original. Both only grow; `held` says what exists.
   children: new Map(),
+  copies: new Map(),
   counts: { held: { attachments: 0, items: 0 }, shown: { attachments: 0, items: 0 } },
   deviceKey: null,
   dirtyShards: new Set(),
@@ -57,36 +59,63 @@ const emptyData = () => ({
 
 // What the network last said. None of it is stored.
 const emptyStatus = () => ({
+  anyLocked: false,
+  // The pending members whose words an admin has been shown, by id.
+  candidates: new Map(),
   clockSkew: 0,
   fork: null,
   healed: false,
   missingGrants: [],
+  // The server says that the account is in another household; `offered` is that one, once the user has been shown it.
+  moved: false,
+  offered: null,
   pendingMembers: 0,
   problem: null,
   rejectedKeys: [],
   rotating: 0,
   rotationDue: true,
+  serverTime: 0,
   stuck: new WeakSet(),
   sweepDue: true,
+  // Each map and set is by attachment id.
+  traffic: {
+    asked: new Set(),
+    failures: new Map(),
+    full: new Set(),
+    metered: false,
+    moving: new Map(),
+    uploaded: new Map(),
+  },
+  trashCheckedAt: 0,
   waits: new Map(),
 });
 
 // The engine's whole state. Every change to stored state runs inside `exclusive`; network calls never do.
 const createContext = (ports) => ({
   ...emptyData(),
+  // The id that a sign-in has given the server, until there is somewhere to store it.
+  deviceId: undefined,
   downloads: new Map(),
   // Raised whenever an answer that is still on its way must no longer be believed.
   epoch: 0,
+  erasing: undefined,
   exclusive: createLock(),
   // Names of the encrypted files on the device, and of those that a restore is about to claim.
   files: new Set(),
   keptFiles: new Set(),
+  // An identity that the keychain kept through a reinstall.
+  leftover: undefined,
   listeners: new Set(),
   locked: false,
+  onChange: undefined,
   opened: false,
+  poll: undefined,
   ports,
+  published: undefined,
   requests: new Set(),
   sending: createLock(),
+  // The token that a code has bought, until an identity proves it.
+  signIn: undefined,
   status: emptyStatus(),
   transferring: createLock(),
   wakes: 0,

@@ -11,6 +11,7 @@ import {
 } from './account/household.js';
 import { cancelJoin, confirmJoin, dismissRemoval, join, joinWords } from './account/joining.js';
 import * as members from './account/members.js';
+import { findOtherHousehold, followAccount } from './account/moving.js';
 import {
   checkPhrase,
   confirmPhrase,
@@ -22,6 +23,7 @@ import {
   switchIdentity,
   verifyCode,
 } from './account/signIn.js';
+import { setSync, syncNow } from './account/syncSwitch.js';
 import { createContext, interrupt, newId } from './context.js';
 import { keepSealedFile, stageFile, unstageFile } from './files/sealedFiles.js';
 import { readFile } from './files/transfers.js';
@@ -51,6 +53,8 @@ const COMMANDS = {
   endFork,
   enterPhrase,
   exportCopy,
+  findOtherHousehold,
+  followAccount,
   getPhrase,
   history: historyOf,
   importCopy,
@@ -68,10 +72,12 @@ const COMMANDS = {
   requestCode,
   resolveConflict,
   serverInfo,
+  setSync,
   stageFile,
   startAfresh,
   startIdentity,
   switchIdentity,
+  syncNow,
   unstageFile,
   verifyCode,
   writeLocal,

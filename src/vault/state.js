@@ -58,7 +58,8 @@ const syncOf = (vault) => {
   const { account, notices, sync } = vault.meta;
   const { clockSkew, pendingMembers, rotating } = vault.status;
   const { refused, waiting } = reviewOutbox(vault);
-  const failure = sync.enabled ? (account.token ? vault.status.problem : 'signed-out') : null;
+  const heard = vault.status.moved ? 'other-household' : vault.status.problem;
+  const failure = sync.enabled ? (account.token ? heard : 'signed-out') : null;
   const problem = PASSING.has(failure) ? null : failure;
 
   const status = [

@@ -19,8 +19,7 @@ const useLeave = () => {
     if (isLastAdmin) {
       if (await confirm({ ...lastAdmin, action: members.title })) navigation.navigate('members');
     } else if (await confirm({ ...leave.confirm(household.name), danger: true })) {
-      // A full sync first, so that files go out too while they still can.
-      await attempt(() => vault.syncNow().then(() => vault.leave()));
+      await attempt(() => vault.leave());
     }
   };
 };

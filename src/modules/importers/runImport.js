@@ -93,7 +93,7 @@ const undoImport = async (vault) => {
   const tops = records.filter(({ parent }) => !marks[parent]);
 
   for (const batch of batches(tops)) {
-    await vault.apply(batch.map(({ id }) => ({ type: touched.has(id) ? 'trash' : 'purge', id })));
+    await vault.apply(batch.map(({ id, state }) => ({ type: touched.has(id) ? 'trash' : 'purge', id, state })));
   }
   await vault.writeLocal(LAST_IMPORT, undefined);
 

@@ -51,7 +51,7 @@ const family = {
     invalid: 'An invite code has eight letters and numbers, and never a 0, 1, I, L, O or U.',
     leaveBehind: {
       action: 'Join without them',
-      text: 'Once you are let in, the items in your own vault are erased from this device.',
+      text: 'Once you are let in, the items in your own vault are erased from this device and from the server.',
       title: 'Leave your items behind?',
     },
     match: 'The words match',

@@ -73,7 +73,7 @@ const sync = {
       title: `“${title}” was not deleted`,
     }),
     erased: () => ({
-      text: 'That was done from another of your devices, so sync is now off. Everything here was kept.',
+      text: 'That was done from another of your devices, so sync is now off. Everything here was kept. If you joined another household there, turn sync on to switch to it.',
       title: 'The server’s copy was erased',
     }),
   },
@@ -97,7 +97,7 @@ const sync = {
     },
     limit: { text: 'Everything already saved stays open.', title: 'Your plan’s limit is reached' },
     'other-household': {
-      text: 'One account syncs one household. Make a backup of this one, sign out, sign in again, and restore the backup to bring its items along.',
+      text: 'One account syncs one household, and this device still has an earlier one. Switch, and choose whether its items come along.',
       title: 'Your account has another household',
     },
     outdated: {
@@ -110,6 +110,7 @@ const sync = {
   ways: {
     afresh: 'Start a new household from this copy',
     backup: 'Make a backup',
+    follow: 'Switch to that household',
     paywall: 'See Premium',
     settle: 'Settle it',
     signIn: 'Sign in',
@@ -118,6 +119,17 @@ const sync = {
     action: 'Start a new one',
     text: 'It gets everything that this device can read, with you as its only member. The others keep the old household, and you can invite them to the new one.',
     title: 'Start a new household?',
+  },
+  follow: {
+    bring: { caption: 'Its members can then see them.', text: 'Switch, and bring my items along' },
+    confirmLeave: {
+      action: 'Switch without them',
+      text: 'The items now on this device are erased from it. If you are their household’s only member, the server’s copy goes too.',
+      title: 'Leave your items behind?',
+    },
+    leave: { text: 'Switch without them' },
+    text: (members) => `Its members: ${members.join(', ')}.`,
+    title: 'Switch household?',
   },
   cannotSettle:
     'Only someone who is an admin in both lists can settle it. Ask another admin to open Sync, or start a new household.',

@@ -44,7 +44,7 @@ describe('storage', () => {
     await device.syncNow();
     await device.refreshSnapshot();
     await editItem(device, ids[0], { title: 'Edited' });
-    await device.apply([{ id: ids[1], type: 'purge' }]);
+    await device.apply([{ id: ids[1], state: 'live', type: 'purge' }]);
     await device.syncNow();
     const titles = titlesOf(device);
 

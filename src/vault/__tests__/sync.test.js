@@ -234,7 +234,7 @@ describe('conflicts', () => {
   test('an edit and an attachment for a deleted item become one copy', async () => {
     const { first, id, second } = await syncedItem();
 
-    await first.apply([{ id, type: 'purge' }]);
+    await first.apply([{ id, state: 'live', type: 'purge' }]);
     await attach(second, id, bytesOf(5));
     await editItem(second, id, { title: 'Still needed' });
     await syncAll(first, second);

@@ -7,8 +7,8 @@ import { headOf } from '../context.js';
 import { namedFiles } from '../files/sealedFiles.js';
 import { personalKeyOf } from '../identity/identity.js';
 import { nominate, succeed } from '../identity/succeed.js';
+import { withSteps } from '../outbox/apply.js';
 import { restoreSteps, withRestores } from '../outbox/rescue.js';
-import { rootOf } from '../outbox/steps.js';
 import { descends } from '../records/ancestry.js';
 import { isWellFormed, openContent, openRow } from '../records/envelope.js';
 import { currentRow, withRow } from '../records/rows.js';
@@ -55,13 +55,15 @@ const openCopies = async (vault, { envelopes, keys }, head) => {
   return [...rows.values()].map(currentRow);
 };
 
-const withSteps = (vault, queues, steps) => {
-  for (const step of steps) {
-    const queue = queues.get(rootOf(step)) ?? vault.queues.get(rootOf(step)) ?? [];
-    if (!queue.some(({ key }) => key === step.key)) queues.set(rootOf(step), [...queue, step]);
-  }
+// The backup's restore steps, and then those of its unsent steps that are not waiting here already.
+const mergedQueues = (vault, restores, unsent) => {
+  const waiting = new Set([...vault.queues.values()].flat().map(({ key }) => key));
 
-  return queues;
+  return withSteps(
+    vault,
+    withRestores(vault.queues, restores),
+    unsent.filter(({ key }) => !waiting.has(key)),
+  );
 };
 
 // Restore steps yield to anything newer, and a step that has already been sent is recognised by its counter.
@@ -89,7 +91,7 @@ const mergeOwn = async (vault, copy, copies) => {
         ...vault.meta.keys,
       },
     },
-    queues: withSteps(vault, withRestores(vault.queues, restoreSteps(vault, lacking)), steps),
+    queues: mergedQueues(vault, restoreSteps(vault, lacking), steps),
     refold: true,
   });
   await unlockRows(vault);
@@ -116,7 +118,7 @@ const mergeOther = (vault, copy, copies, backupHead) => {
 
   return commit(vault, {
     meta: { intents: [...new Set([...vault.meta.intents, ...intents])] },
-    queues: withSteps(vault, withRestores(vault.queues, steps), unsent),
+    queues: mergedQueues(vault, steps, unsent),
     refold: true,
   });
 };

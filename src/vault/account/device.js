@@ -7,6 +7,7 @@ import { clear, migrate, TABLES, transact } from '../storage/database.js';
 import { load } from '../storage/load.js';
 import { storeValues } from '../storage/sealed.js';
 import { unlockRows } from '../sync/pull.js';
+import { VaultError } from '../VaultError.js';
 
 const SLOTS = ['identity', 'successor'];
 
@@ -45,6 +46,8 @@ const open = (vault) =>
 // Gives an empty device its identity. Call it inside `exclusive`.
 const initialise = async (vault, identity, account) => {
   const { ports } = vault;
+  if (await readWrappedKey(ports)) throw new VaultError('invalid');
+
   const keyBytes = ports.cipher.randomBytes(32);
   const sealing = { deviceKey: await ports.cipher.importKey(keyBytes), ports };
   const meta = { account, device: vault.deviceId ?? newId(vault) };
@@ -54,7 +57,11 @@ const initialise = async (vault, identity, account) => {
     ['INSERT INTO device_key (one, sealed) VALUES (1, ?)', [await wrapKey(ports, identity, keyBytes)]],
     ...(await storeValues(sealing, 'meta', Object.entries(meta))),
   ]);
-  await load(vault, identity, keyBytes);
+  // Emptied again after a failure, the device is ready for another try.
+  await load(vault, identity, keyBytes).catch(async (error) => {
+    await transact(ports.database, TABLES.map(clear));
+    throw error;
+  });
   Object.assign(vault, { deviceId: undefined, leftover: undefined });
 };
 

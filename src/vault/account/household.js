@@ -1,4 +1,4 @@
-import { installation } from './install.js';
+import { gather, installation } from './install.js';
 import { LIMITS } from '../../../protocol/limits.js';
 import { DEFAULT_CATEGORIES, isAdmin } from '../../../protocol/roster.js';
 import { headOf, newId } from '../context.js';
@@ -48,13 +48,15 @@ const createHousehold = (vault, { name, sync }) =>
   });
 
 // The way out of a fork that no admin can end: a new household of one, from this device's copy.
-const startAfresh = (vault) =>
-  vault.exclusive(() =>
+const startAfresh = async (vault) => {
+  await gather(vault);
+  await vault.exclusive(() =>
     found(vault, vault.names[householdCategory(headOf(vault))]?.data?.name ?? vault.meta.account.name, {
       bring: true,
       sync: { enabled: vault.meta.sync.enabled, replace: true },
     }),
   );
+};
 
 const addCategory = (vault, name) =>
   vault.exclusive(async () => {

@@ -1,11 +1,13 @@
 import { hasContent } from '../../../protocol/records.js';
 import { isAdmin } from '../../../protocol/roster.js';
 import { emptyStatus, headOf, interrupt, NO_SYNC } from '../context.js';
+import { transferAll } from '../files/transfers.js';
 import { restoreSteps, withRestores } from '../outbox/rescue.js';
 import { carriesContent } from '../outbox/steps.js';
 import { withHistory } from '../records/history.js';
 import { storedChain } from '../roster/chain.js';
 import { categoryOfKind, intendedHead } from '../roster/intents.js';
+import { isConnected, pullAll } from '../sync/rounds.js';
 
 // Steps that bring another household's records into `head`'s. They keep their ids and ancestry, so bringing them
 // twice adds nothing. Custom categories come too for an admin; for anyone else, their records go where teens do not
@@ -32,11 +34,28 @@ const carry = (vault, copies, from, head, member) => {
   return { intents, placeOf, steps: restoreSteps(vault, brought).map((step) => ({ ...step, carried: true })) };
 };
 
+// Fetches what only the server has of the present household, before its records are brought to another. Gives true if
+// the device now has all of it. Only a failure that may pass holds up the move.
+const gather = async (vault) => {
+  if (!isConnected(vault)) return false;
+
+  const succeeds = (task) =>
+    task.then(
+      () => true,
+      (error) => (['disk-full', 'offline'].includes(error.reason) ? Promise.reject(error) : false),
+    );
+  const pulled = await succeeds(pullAll(vault));
+
+  return (await succeeds(transferAll(vault, { everything: true }))) && pulled;
+};
+
 /**
  * The change that makes a verified chain this device's household, in place of any other. With `bring`, the present
  * records wait in the outbox until the new household has them. Call it inside `exclusive`, and commit the result.
  */
-const installation = async (vault, { bring, entries, heads, keys = {}, member = vault.identity.member, sync }) => {
+const installation = async (vault, options) => {
+  const { bring, entries, former, heads, keys = {}, member = vault.identity.member, sync } = options;
+  const { receipt } = vault.meta;
   const from = intendedHead(vault.meta);
   const { lazy, roster } = storedChain(undefined, entries, heads);
   const shown = bring && from ? [...Object.values(vault.names), ...Object.values(vault.records)] : [];
@@ -55,11 +74,12 @@ const installation = async (vault, { bring, entries, heads, keys = {}, member = 
     dropped: Object.keys(headOf(vault)?.categories ?? {}),
     lazy,
     meta: {
+      former: former || null,
       intents: [...intents],
       joining: null,
       keys,
       notices: [],
-      receipt: null,
+      receipt: receipt && { ...receipt, due: true },
       removed: null,
       roster: { ...roster, names: { ...(bring && vault.meta.roster?.names), ...roster.names } },
       sync: { ...NO_SYNC, behind: sync.enabled, ...sync },
@@ -68,4 +88,4 @@ const installation = async (vault, { bring, entries, heads, keys = {}, member = 
   };
 };
 
-export { carry, installation };
+export { carry, gather, installation };

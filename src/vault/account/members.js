@@ -1,5 +1,6 @@
-import { startSync } from './account.js';
+import { isAlone } from './erasure.js';
 import { proveSuccessor } from './session.js';
+import { sendEverything, startSync } from './syncSwitch.js';
 import { isAdmin, memberIdOf } from '../../../protocol/roster.js';
 import { STATEMENT } from '../../../protocol/signing.js';
 import { headOf } from '../context.js';
@@ -12,11 +13,24 @@ import { request } from '../sync/request.js';
 import { syncText } from '../sync/rounds.js';
 import { VaultError } from '../VaultError.js';
 
-const asAdmin = (vault, call, change) =>
-  changeRoster(vault, call, (draft) => {
+const connect = async (vault) => {
+  await startSync(vault);
+  if (vault.meta.sync.behind) await syncText(vault);
+};
+
+// A restored backup has sync off, and a change made only here would take nothing away from anyone.
+const connectIfShared = (vault) => headOf(vault) && !vault.meta.sync.enabled && !isAlone(vault) && connect(vault);
+
+const asAdmin = async (vault, call, change) => {
+  await connectIfShared(vault);
+  await changeRoster(vault, call, (draft) => {
     if (!isAdmin(draft, vault.identity.member)) throw new VaultError('access');
     change(draft);
   });
+};
+
+// A second try after a lost reply finds the change already made.
+const unless = (isDone) => (error) => isDone() ? undefined : Promise.reject(error);
 
 const memberOf = (draft, id) => {
   if (!draft.members[id]) throw new VaultError('not-found');
@@ -26,8 +40,7 @@ const memberOf = (draft, id) => {
 
 // Inviting turns sync on.
 const invite = async (vault) => {
-  await startSync(vault);
-  if (vault.meta.sync.behind) await syncText(vault);
+  await connect(vault);
 
   return request(vault, 'POST', '/invites');
 };
@@ -36,7 +49,7 @@ const invite = async (vault) => {
 const listMembers = async (vault) => {
   const { comparisonWords } = await import('../identity/phrase.js');
   const { emails, pending } = await request(vault, 'GET', '/members');
-  const shown = (vault.status.candidates ??= new Map());
+  const shown = vault.status.candidates;
 
   return {
     emails,
@@ -58,14 +71,14 @@ const listMembers = async (vault) => {
 };
 
 const approve = async (vault, id, role = 'adult') => {
-  const person = vault.status.candidates?.get(id);
+  const person = vault.status.candidates.get(id);
   if (!person?.proof) throw new VaultError('not-found');
 
   await asAdmin(
     vault,
     ['POST', `/members/${id}/approve`],
     (draft) => (draft.members[id] ??= memberEntry(person, role)),
-  );
+  ).catch(unless(() => headOf(vault)?.members[id]));
 };
 
 const decline = (vault, id) => request(vault, 'DELETE', `/members/${id}`);
@@ -74,7 +87,9 @@ const setRole = (vault, id, role) =>
   asAdmin(vault, ['PATCH', `/members/${id}`], (draft) => (memberOf(draft, id).role = role));
 
 const removeMember = (vault, id) =>
-  asAdmin(vault, ['PATCH', `/members/${id}`], (draft) => memberOf(draft, id) && delete draft.members[id]);
+  asAdmin(vault, ['PATCH', `/members/${id}`], (draft) => memberOf(draft, id) && delete draft.members[id]).catch(
+    unless(() => vault.meta.roster?.names[id] && !headOf(vault).members[id]),
+  );
 
 const setAccess = (vault, { access = {}, teenEdit }) =>
   asAdmin(vault, ['PUT', '/role-access'], (draft) => {
@@ -89,8 +104,12 @@ const setAccess = (vault, { access = {}, teenEdit }) =>
 const leave = async (vault) => {
   const { member } = vault.identity;
 
-  await syncText(vault);
-  await changeRoster(vault, ['PATCH', `/members/${member}`], (draft) => delete draft.members[member]);
+  await connectIfShared(vault);
+  await sendEverything(vault);
+  // The open poll can hear of it first, and dropping the household cuts off this request's own answer.
+  await changeRoster(vault, ['PATCH', `/members/${member}`], (draft) => delete draft.members[member]).catch((error) =>
+    vault.exclusive(() => unless(() => !headOf(vault))(error)),
+  );
 };
 
 // The old identity admits the new one and removes itself. The new one then rotates every key.

@@ -1,6 +1,6 @@
 import { initialise, loadAs } from './device.js';
 import { cleanName } from './household.js';
-import { installation } from './install.js';
+import { gather, installation } from './install.js';
 import { joiningOf } from './joining.js';
 import { fetchHousehold, prove, proveSuccessor } from './session.js';
 import { headOf, interrupt } from '../context.js';
@@ -17,8 +17,9 @@ const phrases = () => import('../identity/phrase.js');
 
 const identityOf = async (text) => deriveIdentity((await phrases()).seedOf(text));
 
-const asWrongPhrase = (error) =>
-  Promise.reject(['other-email', 'unknown-key'].includes(error.reason) ? new VaultError('wrong-phrase') : error);
+const isOtherKey = ({ reason }) => reason === 'other-email' || reason === 'unknown-key';
+
+const asWrongPhrase = (error) => Promise.reject(isOtherKey(error) ? new VaultError('wrong-phrase') : error);
 
 const accountFrom = ({ server, token }, { email, name }, phraseConfirmed) => ({
   email,
@@ -84,9 +85,13 @@ const verifyCode = async (vault, { code, email, server }) => {
   const { known, ...session } = vault.signIn;
   if (vault.identity) return { known: await resume(vault, session, known) };
 
-  // On iOS the seed outlives a reinstall.
-  const answer = vault.leftover && (await prove(vault, session, vault.leftover).catch(() => undefined));
-  if (answer) await arrive(vault, session, vault.leftover, answer, true);
+  // On iOS the seed outlives a reinstall. Whether its phrase was ever written down does not.
+  const answer =
+    vault.leftover &&
+    (await prove(vault, session, vault.leftover).catch((error) =>
+      isOtherKey(error) ? undefined : Promise.reject(error),
+    ));
+  if (answer) await arrive(vault, session, vault.leftover, answer, false);
 
   return { known: known && !answer };
 };
@@ -120,6 +125,7 @@ const switchIdentity = async (vault, text, { bring } = {}) => {
   if (!account.household) throw new VaultError('no-household');
 
   const found = await fetchHousehold(vault, session, account.household, identity.member);
+  if (bring) await gather(vault);
   await vault.exclusive(async () => {
     await nominate(vault, identity);
     const change = await installation(vault, { ...found, bring });

@@ -10,23 +10,21 @@ const attachmentsOf = (vault) => {
   return vault.attachments;
 };
 
-// What the transfers of this run of the app have learnt. Each map and set is by attachment id.
-const trafficOf = ({ status }) =>
-  (status.traffic ??= { asked: new Set(), full: new Set(), metered: false, moving: new Map(), uploaded: new Map() });
+// An upload's answer is believed only until the next pull: a status alone could be a proxy's.
+const isUploaded = ({ meta, status }, id) => status.traffic.uploaded.get(id) === meta.sync.missingBlobs;
 
 const isUrgent = (vault, { category, id, parent }) =>
-  trafficOf(vault).asked.has(id) ||
+  vault.status.traffic.asked.has(id) ||
   vault.records[parent]?.pinned ||
   headOf(vault)?.categories[category]?.kind === 'emergency_medical';
 
 // What an attachment is waiting for, or undefined if it is everywhere that it should be.
 const stateOf = (vault, attachment, missing) => {
   const { blob, id } = attachment;
-  const { enabled, missingBlobs } = vault.meta.sync;
-  const { full, metered, uploaded } = trafficOf(vault);
+  const { enabled } = vault.meta.sync;
+  const { full, metered } = vault.status.traffic;
   const here = vault.files.has(blob.sha256);
-  // An upload's answer is believed only until the next pull: a status alone could be a proxy's.
-  const there = enabled && vault.held.has(id) && (!missing.has(id) || uploaded.get(id) === missingBlobs);
+  const there = enabled && vault.held.has(id) && (!missing.has(id) || isUploaded(vault, id));
 
   if (here && (there || !enabled)) return undefined;
   if (!here && !there) return 'waiting';
@@ -37,7 +35,7 @@ const stateOf = (vault, attachment, missing) => {
 };
 
 const transfersOf = (vault) => {
-  const { moving } = trafficOf(vault);
+  const { moving } = vault.status.traffic;
   const missing = new Set(vault.meta.sync.missingBlobs);
   const transfers = {};
 
@@ -49,4 +47,4 @@ const transfersOf = (vault) => {
   return transfers;
 };
 
-export { attachmentsOf, isUrgent, trafficOf, transfersOf };
+export { attachmentsOf, isUploaded, isUrgent, transfersOf };

@@ -1,5 +1,5 @@
 import { dropIfDamaged, forgetIfLost, openFile, sweepFiles } from './sealedFiles.js';
-import { attachmentsOf, isUrgent, trafficOf, transfersOf } from './states.js';
+import { attachmentsOf, isUrgent, transfersOf } from './states.js';
 import { publish } from '../state.js';
 import { abortable, addressOf, request } from '../sync/request.js';
 import { isConnected } from '../sync/rounds.js';
@@ -11,7 +11,7 @@ const PROGRESS_STEPS = 50;
 const STOPPING = ['disk-full', 'offline'];
 
 const transfer = async (vault, { blob, id }, direction) => {
-  const { full, moving } = trafficOf(vault);
+  const { full, moving } = vault.status.traffic;
   const address = addressOf(vault, `/attachments/${id}`);
   if (direction === 'upload') address.headers['content-type'] = 'application/octet-stream';
 
@@ -49,7 +49,7 @@ const transfer = async (vault, { blob, id }, direction) => {
 };
 
 const finish = (vault, { id }) => {
-  trafficOf(vault).moving.delete(id);
+  vault.status.traffic.moving.delete(id);
   publish(vault);
 };
 
@@ -89,28 +89,30 @@ const upload = async (vault, attachment) => {
     if (status === 400 && (await dropIfDamaged(vault, attachment.blob.sha256))) throw new VaultError('damaged');
     if (status !== 200) throw new VaultError('unavailable');
 
-    trafficOf(vault).uploaded.set(attachment.id, vault.meta.sync.missingBlobs);
+    vault.status.traffic.uploaded.set(attachment.id, vault.meta.sync.missingBlobs);
   } finally {
     finish(vault, attachment);
   }
 };
 
-// Uploads go before downloads, and urgent files before others.
-const nextTransfer = (vault, tried) => {
+// Uploads go before downloads, and urgent files before others. A file that keeps failing goes to the back.
+const nextTransfer = (vault, tried, downloads) => {
+  const { failures } = vault.status.traffic;
   const transfers = transfersOf(vault);
   const isUpload = ({ id }) => transfers[id].state === 'unsent';
-  const order = (attachment) => (isUpload(attachment) ? 0 : 2) + (isUrgent(vault, attachment) ? 0 : 1);
+  const order = (attachment) =>
+    4 * (failures.get(attachment.id) ?? 0) + (isUpload(attachment) ? 0 : 2) + (isUrgent(vault, attachment) ? 0 : 1);
   const [next] = attachmentsOf(vault)
     .filter(({ id }) => ['disk-full', 'downloading', 'queued', 'unsent'].includes(transfers[id]?.state))
-    .filter(({ id }) => vault.held.has(id) && !tried.has(id))
+    .filter(({ id }) => vault.held.has(id) && !tried.has(id) && (downloads || isUpload({ id })))
     .sort((a, b) => order(a) - order(b));
 
   return next && { id: next.id, run: () => (isUpload(next) ? upload : download)(vault, next) };
 };
 
 // `everything` lifts the Wi-Fi rule for this run, and `asked` for that one attachment.
-const transferAll = (vault, { asked, everything = false } = {}) => {
-  if (asked) trafficOf(vault).asked.add(asked);
+const transferAll = (vault, { asked, downloads = true, everything = false } = {}) => {
+  if (asked) vault.status.traffic.asked.add(asked);
 
   return vault.transferring(async () => {
     const tried = new Set();
@@ -118,15 +120,19 @@ const transferAll = (vault, { asked, everything = false } = {}) => {
 
     for (;;) {
       // Asked before each file, since the phone can leave Wi-Fi half way through.
-      trafficOf(vault).metered = !everything && attachmentsOf(vault).length > 0 && (await vault.ports.isMetered());
+      vault.status.traffic.metered = !everything && attachmentsOf(vault).length > 0 && (await vault.ports.isMetered());
       await sweepFiles(vault);
       publish(vault);
 
-      const next = nextTransfer(vault, tried);
+      const next = nextTransfer(vault, tried, downloads);
       if (!next || !isConnected(vault) || STOPPING.includes(failure?.reason)) break;
 
       tried.add(next.id);
-      await next.run().catch((error) => (failure = error));
+      await next.run().catch((error) => {
+        const { failures } = vault.status.traffic;
+        failures.set(next.id, (failures.get(next.id) ?? 0) + 1);
+        failure = error;
+      });
     }
     if (failure) throw failure;
   });
@@ -157,4 +163,4 @@ const readFile = async (vault, file) => {
   return openFile(vault, attachment).catch(() => Promise.reject(new VaultError('damaged')));
 };
 
-export { attachmentsOf, readFile, transferAll };
+export { readFile, transferAll };

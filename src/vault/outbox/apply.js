@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 
-import { rootOf, tickId } from './steps.js';
+import { queuesOf, tickId } from './steps.js';
 import { toBytes } from '../../../protocol/bytes.js';
 import { COUNTED, LIMITS } from '../../../protocol/limits.js';
 import { mayWrite, PARENT_KIND } from '../../../protocol/records.js';
@@ -95,24 +95,25 @@ const describe = (vault, head, change, made) => {
         base: current.data,
         children: [...familyIds(vault, change.id), ...made.keys()],
         entries: entriesOf(vault, change.id),
-        state,
+        // A purge is for the Trash unless it says otherwise, so it spares what someone has restored meanwhile.
+        state: change.state ?? (change.type === 'purge' ? 'trashed' : state),
       }
     : step;
 };
+
+// `queues`, with `steps` after what waits there or in the outbox.
+const withSteps = (vault, queues, steps) =>
+  new Map([...queues, ...queuesOf(steps, (root) => queues.get(root) ?? vault.queues.get(root))]);
 
 // Turns described changes into steps at the end of their queues.
 const enqueue = (vault, changes, queues = new Map()) => {
   const at = vault.ports.clock.now();
   // The counter never falls below the clock, so it keeps rising even if the system restores an old copy of the app.
   let counter = Math.max(vault.meta.counter, at);
+  const stamp = { actor: vault.meta.device, at, author: vault.identity.member };
+  const steps = changes.map((change) => ({ ...change, ...stamp, key: newId(vault), n: (counter += 1) }));
 
-  for (const change of changes) {
-    const step = { ...change, actor: vault.meta.device, at, author: vault.identity.member, key: newId(vault) };
-    if (!queues.has(rootOf(step))) queues.set(rootOf(step), [...(vault.queues.get(rootOf(step)) ?? [])]);
-    queues.get(rootOf(step)).push({ ...step, n: (counter += 1) });
-  }
-
-  return { meta: { counter }, queues };
+  return { meta: { counter }, queues: withSteps(vault, queues, steps) };
 };
 
 // Call it inside `exclusive`. `meta` and `queues` are stored in the same transaction.
@@ -135,4 +136,4 @@ const applyNow = (vault, changes, { meta = {}, queues } = {}) => {
 
 const apply = (vault, changes) => vault.exclusive(() => applyNow(vault, changes));
 
-export { apply, applyNow, enqueue, familyIds };
+export { apply, applyNow, enqueue, familyIds, withSteps };

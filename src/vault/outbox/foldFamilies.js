@@ -1,18 +1,20 @@
 import { fold } from './fold.js';
+import { rootOf } from './steps.js';
 import { newestKey } from '../../../protocol/roster.js';
 import { currentRow } from '../records/rows.js';
 import { intendedHead } from '../roster/intents.js';
 
-const indexChildren = (vault, held) =>
-  held.forEach(([row], id) => {
-    if (!row?.parent) return;
-    if (!vault.children.has(row.parent)) vault.children.set(row.parent, new Set());
-    vault.children.get(row.parent).add(id);
+const addTo = (index, key, id) => index.set(key, (index.get(key) ?? new Set()).add(id));
+
+const indexRows = (vault, held) =>
+  held.forEach((rows, id) => {
+    if (rows[0]?.parent) addTo(vault.children, rows[0].parent, id);
+    for (const { conflictOf } of rows) if (conflictOf) addTo(vault.copies, conflictOf, id);
   });
 
 // Folds `queues` as they will stand once `held` and `meta` are stored, and then the families that conflicts add to.
 const foldFamilies = (vault, { held, meta, queues }) => {
-  indexChildren(vault, held);
+  indexRows(vault, held);
 
   const rowOf = (id) => currentRow(held.get(id) ?? vault.held.get(id));
   const familyOf = (root) =>
@@ -25,7 +27,7 @@ const foldFamilies = (vault, { held, meta, queues }) => {
   const head = intendedHead(meta);
   const rules = {
     behind: meta.sync.behind,
-    copiesOf: (original) => [...vault.held.keys(), ...held.keys()].filter((id) => rowOf(id)?.conflictOf === original),
+    copiesOf: (original) => [...(vault.copies.get(original) ?? [])].filter((id) => rowOf(id)?.conflictOf === original),
     hasKey: (category) => newestKey(head, category) in meta.keys,
     head,
     member: vault.identity.member,
@@ -53,7 +55,7 @@ const foldFamilies = (vault, { held, meta, queues }) => {
     Object.assign(result.copies, next.copies);
 
     for (const step of next.spawned) {
-      const home = step.parent ?? step.id;
+      const home = rootOf(step);
       const steps = waiting.get(home) ?? result.folds.get(home)?.steps ?? vault.queues.get(home) ?? [];
       if (!steps.some(({ key }) => key === step.key)) waiting.set(home, [...steps, step]);
     }

@@ -1,6 +1,7 @@
 import { familyIds } from './apply.js';
-import { rootOf } from './steps.js';
+import { queuesOf } from './steps.js';
 import { newId } from '../context.js';
+import { isUploaded } from '../files/states.js';
 import { withHistory } from '../records/history.js';
 import { currentRow } from '../records/rows.js';
 import { copyOf } from '../records/view.js';
@@ -8,7 +9,7 @@ import { copyOf } from '../records/view.js';
 // The lowest counter: whatever a restore step turns into must come before every real write of this device.
 const BEFORE_ALL = 1;
 
-// A step that puts a whole copy back, wherever the server lacks it. `family` is the copy's parent, or its children.
+// A step that puts a whole copy back, wherever the server lacks it.
 const restoreStep = (vault, copy, { children = [], parentData }) => ({
   actor: vault.meta.device,
   at: copy.at,
@@ -29,11 +30,7 @@ const rank = ({ parent, type }) => (type === 'restore' ? Number(Boolean(parent))
 
 // Restores go first, parents before children, so that waiting steps still find the copies that they were made on.
 const withRestores = (existing, steps) => {
-  const queues = new Map();
-  for (const step of steps) {
-    if (!queues.has(rootOf(step))) queues.set(rootOf(step), []);
-    queues.get(rootOf(step)).push(step);
-  }
+  const queues = queuesOf(steps);
   queues.forEach((queue, root) => {
     queues.set(
       root,
@@ -44,11 +41,11 @@ const withRestores = (existing, steps) => {
   return queues;
 };
 
-// Moves the held copies of these ids into the outbox, before their rows are replaced. Call it inside `exclusive`.
+// Steps that keep the held copies of these ids when their rows are replaced. Call it inside `exclusive`.
 const rescue = async (vault, ids) => {
   const rows = ids.map((id) => currentRow(vault.held.get(id))).filter((row) => row && !row.locked);
 
-  const steps = (await withHistory(vault, rows)).map((copy) => {
+  return (await withHistory(vault, rows)).map((copy) => {
     const left = vault.held.get(copy.id).filter(({ state }) => state === 'moved');
 
     return restoreStep(
@@ -57,9 +54,19 @@ const rescue = async (vault, ids) => {
       { children: familyIds(vault, copy.id), parentData: copyOf(vault, copy.parent)?.data },
     );
   });
-
-  return withRestores(vault.queues, steps);
 };
+
+// A file that this member attached and the server lacks is only here, so it stays when its record goes out of sight.
+const strandedSteps = (vault, isLeaving) =>
+  vault.meta.sync.missingBlobs
+    .map((id) => currentRow(vault.held.get(id)))
+    .filter((row) => row?.state === 'live' && row.addedBy === vault.identity.member && isLeaving(row))
+    .filter(({ blob, id }) => vault.files.has(blob.sha256) && !isUploaded(vault, id))
+    .map((row) => ({
+      ...restoreStep(vault, { ...row, history: [] }, { parentData: copyOf(vault, row.parent)?.data }),
+      carried: true,
+      stranded: true,
+    }));
 
 // Restore steps for copies from elsewhere, such as a backup or another household.
 const restoreSteps = (vault, copies) => {
@@ -72,4 +79,4 @@ const restoreSteps = (vault, copies) => {
   );
 };
 
-export { rescue, restoreSteps, withRestores };
+export { rescue, restoreSteps, strandedSteps, withRestores };

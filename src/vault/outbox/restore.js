@@ -7,9 +7,9 @@ import { descends, joinAncestry } from '../records/ancestry.js';
 
 // A `restore` step holds a whole copy that the server lacks, holds older, or has replaced with something unreadable.
 
-const keepBoth = (step, current) => {
+const keepBoth = (step, current, conflictOf = step.id) => {
   const id = copyId(step.id, step.copy);
-  const copy = { ...step.copy, conflictOf: step.id, id, left: undefined };
+  const copy = { ...step.copy, conflictOf, id, left: undefined };
   const { carried, kind, parent, parentData } = step;
 
   return {
@@ -52,6 +52,9 @@ const restore = (family, step, context) => {
   if (found?.locked === 'key') return { blocked: 'locked', writes: [copy] };
 
   const current = found?.locked ? undefined : found;
+  // Nobody chose to delete a spare copy, so it does not stand for this conflict having been settled.
+  if (current?.spare && step.ifAbsent) return keepBoth(step, current, copy.conflictOf);
+  if (current?.state === 'moved' && step.stranded) return { blocked: 'elsewhere' };
   if (current && (step.ifAbsent || descends(current, copy))) return {};
 
   const newer = !current || descends(copy, current);

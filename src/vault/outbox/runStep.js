@@ -15,7 +15,7 @@ const fresh = (step, category) => {
   const { conflictOf, data, file, id, kind, parent, pinned } = step;
   const blank = { ancestry: {}, blob: null, category, history: [], id, kind, parent, state: 'live', version: 0 };
 
-  return write(blank, step, { ...authored(step, data), ...file, conflictOf, pinned });
+  return write(blank, step, { ...authored(step, data), ...file, addedBy: file && step.author, conflictOf, pinned });
 };
 
 const create = (family, step, context) => {
@@ -53,7 +53,7 @@ const deleting = (change) => (current, step, family) => {
 
   const revived = step.state === 'trashed' && current.state === 'live';
   if (revived || !dequal(current.data, step.base) || hasUnseenChild(family, step)) {
-    return { notice: { data: current.data, id: step.id, kind: step.kind, type: 'delete-dropped' } };
+    return step.unasked ? {} : { notice: { data: current.data, id: step.id, kind: step.kind, type: 'delete-dropped' } };
   }
 
   return withChildren(family, advance(change(current, step), step), step);
@@ -93,7 +93,7 @@ const ON_RECORD = {
   pin: (current, step) =>
     hasContent(current) && Boolean(current.pinned) !== step.pinned ? write(current, step, { pinned: step.pinned }) : {},
 
-  purge: deleting((current) => tombstone(current, 'purged')),
+  purge: deleting((current, { spare }) => ({ ...tombstone(current, 'purged'), spare })),
 
   trash: deleting((current, { at }) => ({ ...current, state: 'trashed', trashedAt: at })),
 

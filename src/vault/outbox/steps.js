@@ -18,6 +18,17 @@ const COPIED = new Set(['checklist', 'entry', 'item', 'payment', 'trip']);
 
 const rootOf = ({ id, parent }) => parent ?? id;
 
+// Queues by root: each is what `start` gives for that root, followed by its share of `steps`.
+const queuesOf = (steps, start = () => []) => {
+  const queues = new Map();
+  for (const step of steps) {
+    if (!queues.has(rootOf(step))) queues.set(rootOf(step), [...(start(rootOf(step)) ?? [])]);
+    queues.get(rootOf(step)).push(step);
+  }
+
+  return queues;
+};
+
 const tickId = (checklist, entry) => deriveId('tick', checklist, entry);
 
 // Steps that hold something that a person typed or attached, and so are never dropped unseen.
@@ -86,6 +97,7 @@ export {
   COPIED,
   hasUnseenChild,
   obstacle,
+  queuesOf,
   replacement,
   rootOf,
   tickId,

@@ -3,7 +3,7 @@ import { householdCategory } from './intents.js';
 import { canSee, isAdmin, newestKey, visibleCategories } from '../../../protocol/roster.js';
 import { headOf, interrupt, NO_SYNC } from '../context.js';
 import { succeed } from '../identity/succeed.js';
-import { enqueue } from '../outbox/apply.js';
+import { strandedSteps, withRestores } from '../outbox/rescue.js';
 import { commit } from '../storage/commit.js';
 
 // Rows that go are gone from the outbox's restore steps too. What the member wrote stays, as "Not synced", and so
@@ -12,27 +12,18 @@ const queuesWithout = (vault, dropped) => {
   const remaining = (step) => {
     if (step.type !== 'restore' || step.carried || !dropped.includes(step.copy.category)) return [step];
 
-    const isOwn = step.author === vault.identity.member && step.copy.state === 'live' && step.kind !== 'tick';
+    const isOwn =
+      [step.author, step.copy.addedBy].includes(vault.identity.member) &&
+      step.copy.state === 'live' &&
+      step.kind !== 'tick';
 
     return isOwn ? [{ ...step, carried: true }] : [];
   };
   const queues = new Map([...vault.queues].map(([root, steps]) => [root, steps.flatMap(remaining)]));
 
-  const stranded = vault.meta.sync.missingBlobs
-    .map((id) => vault.records[id])
-    .filter((copy) => copy?.state === 'live' && copy.author === vault.identity.member)
-    .filter(({ blob, category }) => dropped.includes(category) && vault.files.has(blob.sha256))
-    .map(({ blob, data, fileKey, id, kind, parent }) => ({
-      data,
-      file: { blob, fileKey },
-      id,
-      kind,
-      parent,
-      parentData: vault.records[parent]?.data,
-      type: 'create',
-    }));
+  const stranded = strandedSteps(vault, ({ category }) => dropped.includes(category));
 
-  return enqueue(vault, stranded, queues);
+  return new Map([...queues, ...withRestores(queues, stranded)]);
 };
 
 const dropHousehold = (vault, heads) => {
@@ -42,7 +33,7 @@ const dropHousehold = (vault, heads) => {
   );
   const names = Object.assign({}, ...[headOf(vault), ...heads].map(({ members }) => members));
   const dropped = Object.keys(headOf(vault).categories);
-  const { meta, queues } = queuesWithout(vault, dropped);
+  const queues = queuesWithout(vault, dropped);
   vault.meta.intents.forEach((id) => queues.set(id, []));
   const household = vault.names[householdCategory(headOf(vault))]?.data?.name ?? '';
   const removed = by === member ? null : { by: names[by]?.name ?? '', household };
@@ -51,7 +42,7 @@ const dropHousehold = (vault, heads) => {
 
   return commit(vault, {
     dropped,
-    meta: { ...meta, intents: [], keys: {}, notices: [], receipt: null, removed, roster: null, sync: NO_SYNC },
+    meta: { intents: [], keys: {}, notices: [], receipt: null, removed, roster: null, sync: NO_SYNC },
     queues,
     statements: [["DELETE FROM lazy WHERE name LIKE 'entry/%'"]],
   });
@@ -77,7 +68,7 @@ const adopt = async (vault, entries, heads, newKeys) => {
   const lostKeys = dropped.flatMap((id) => before.categories[id].keys);
   const keys = Object.entries({ ...vault.meta.keys, ...newKeys }).filter(([id]) => !lostKeys.includes(id));
   const { lazy, roster } = storedChain(vault.meta.roster, entries, heads);
-  const { meta, queues = new Map() } = dropped.length > 0 ? queuesWithout(vault, dropped) : {};
+  const queues = dropped.length > 0 ? queuesWithout(vault, dropped) : new Map();
 
   // Someone who is no longer an admin cannot add a category. Its name goes, and its records are "Not synced".
   const intents = vault.meta.intents.filter((id) => !after.categories[id]);
@@ -95,7 +86,6 @@ const adopt = async (vault, entries, heads, newKeys) => {
     dropped,
     lazy,
     meta: {
-      ...meta,
       intents,
       keys: Object.fromEntries(keys),
       roster,

@@ -1,6 +1,6 @@
 import { isConnected, maySend, pullAll, sendAll } from './rounds.js';
 import { LIMITS } from '../../../protocol/limits.js';
-import { checkAccount } from '../account/joining.js';
+import { checkAccount } from '../account/moving.js';
 import { transferAll } from '../files/transfers.js';
 import { refreshSnapshot } from '../storage/snapshot.js';
 
@@ -52,9 +52,9 @@ const createWorker = ({ clock }, task, delay = 0) => {
   return { kick, rest };
 };
 
-// Keeps the device in step by itself: one worker each for pulling, sending, files, joining and the snapshot.
+// Keeps the device in step by itself: one worker each for pulling, sending, files, the account and the snapshot.
 const startBackground = (vault) => {
-  let polled = false;
+  let [accountChecked, polled] = [false, false];
 
   const workers = [
     createWorker(vault.ports, async ({ patience, retrying }) => {
@@ -71,10 +71,16 @@ const startBackground = (vault) => {
     createWorker(vault.ports, async (options) => void (maySend(vault) && (await sendAll(vault, options)))),
     createWorker(vault.ports, async () => void (vault.opened && vault.identity && (await transferAll(vault)))),
     createWorker(vault.ports, async () => {
-      if (!vault.opened || !['comparing', 'waiting'].includes(vault.meta.joining?.status)) return undefined;
+      const { account, joining, roster, sync } = vault.meta;
+      const isJoining = ['comparing', 'waiting'].includes(joining?.status);
+      // Once after each start and wake, since another device may have given the account a household.
+      const isDue = !accountChecked && account?.token && (sync.enabled || !roster);
+      if (!vault.opened || !(isJoining || isDue)) return undefined;
+
+      accountChecked = true;
       await checkAccount(vault);
 
-      return JOIN_POLL_MS;
+      return isJoining ? JOIN_POLL_MS : undefined;
     }),
     // Each page of a long pull would outdate the whole snapshot again.
     createWorker(
@@ -91,7 +97,7 @@ const startBackground = (vault) => {
     kick();
   };
 
-  return { kick, rest, restart: () => ((polled = false), wake()) };
+  return { kick, rest, restart: () => ((accountChecked = polled = false), wake()) };
 };
 
 export { startBackground };

@@ -1,9 +1,13 @@
-import { rescue } from '../outbox/rescue.js';
+import { canSee } from '../../../protocol/roster.js';
+import { headOf } from '../context.js';
+import { rescue, strandedSteps, withRestores } from '../outbox/rescue.js';
 import { descends } from '../records/ancestry.js';
 import { currentRow, rowIn, supersedes, withRow } from '../records/rows.js';
 
-// Answers can overtake each other, so a row is news only if the server numbered it after the one that is held.
-const isNews = (vault, { category, id, seq }) => !(rowIn(vault.held.get(id), category)?.seq >= seq);
+// Answers can overtake each other, so a row is news only if its category is still open to this member, and the server
+// numbered it after the one that is held.
+const isNews = (vault, { category, id, seq }) =>
+  canSee(headOf(vault), vault.identity.member, category) && !(rowIn(vault.held.get(id), category)?.seq >= seq);
 
 /**
  * What to commit for rows from the server. Call it inside `exclusive`.
@@ -30,7 +34,10 @@ const receive = async (vault, incoming) => {
     return after.locked || !descends(after, before);
   });
 
-  return { put, queues: endangered.length > 0 ? await rescue(vault, endangered) : undefined };
+  const stranded = strandedSteps(vault, ({ id }) => currentRow(next.get(id))?.state === 'moved');
+  const rescued = endangered.length > 0 ? await rescue(vault, endangered) : [];
+
+  return { put, queues: withRestores(vault.queues, [...rescued, ...stranded]) };
 };
 
 export { isNews, receive };

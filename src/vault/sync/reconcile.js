@@ -1,5 +1,5 @@
 import { headOf, interrupt } from '../context.js';
-import { rescue } from '../outbox/rescue.js';
+import { rescue, withRestores } from '../outbox/rescue.js';
 import { commit } from '../storage/commit.js';
 
 // Forgets what the server was thought to hold. Every row becomes a restore step, which the next pull settles by
@@ -16,7 +16,7 @@ const reconcile = async (vault, syncChanges) => {
       receipt: receipt && { ...receipt, due: true },
       sync: { ...sync, behind: true, cursor: 0, pulled: null, pushed: null, ...syncChanges },
     },
-    queues: await rescue(vault, [...vault.held.keys()]),
+    queues: withRestores(vault.queues, await rescue(vault, [...vault.held.keys()])),
     refold: true,
   });
 };

@@ -1,22 +1,19 @@
 import { request } from './request.js';
-import { LIMITS } from '../../../protocol/limits.js';
-import { mayWrite } from '../../../protocol/records.js';
 import { isAdmin, newestKey } from '../../../protocol/roster.js';
+import { eraseFormer, isAlone } from '../account/erasure.js';
 import { headOf } from '../context.js';
-import { apply } from '../outbox/apply.js';
+import { tidy } from '../outbox/tidy.js';
 import { changeRoster } from '../roster/changeRoster.js';
 import { sealGrants } from '../roster/grants.js';
 import { intendedHead } from '../roster/intents.js';
 import { commitMeta } from '../storage/commit.js';
-
-const EXPIRY_CHECK_MS = 60 * 60 * 1000;
 
 // A category needs a new key once it has lost a reader, and also if no admin was left holding its newest one.
 const needsKey = ({ meta }, head, id) => head.categories[id].stale || !meta.keys[newestKey(head, id)];
 
 const extendRoster = async (vault) => {
   const head = headOf(vault);
-  if (!isAdmin(head, vault.identity.member)) return false;
+  if (!head || !isAdmin(head, vault.identity.member) || !(vault.meta.sync.enabled || isAlone(vault))) return false;
   if (vault.meta.intents.length === 0 && !Object.keys(head.categories).some((id) => needsKey(vault, head, id)))
     return false;
 
@@ -54,28 +51,6 @@ const resendReceipt = async (vault) => {
   await commitMeta(vault, () => ({ receipt: body }));
 };
 
-// The server's clock decides when trash is old, so a wrong clock on a phone purges nothing.
-const purgeOldTrash = async (vault) => {
-  const { serverTime, trashCheckedAt = 0 } = vault.status;
-  if (!(serverTime - trashCheckedAt > EXPIRY_CHECK_MS)) return;
-
-  vault.status.trashCheckedAt = serverTime;
-  const old = Object.values(vault.records).filter(
-    (copy) =>
-      copy.state === 'trashed' &&
-      serverTime - copy.receivedAt > LIMITS.trashMs &&
-      !copy.withParent &&
-      !copy.locked &&
-      !vault.queues.has(copy.parent ?? copy.id) &&
-      mayWrite(headOf(vault), vault.identity.member, copy),
-  );
-  if (old.length > 0)
-    await apply(
-      vault,
-      old.map(({ id }) => ({ id, type: 'purge' })),
-    );
-};
-
 // What a device does by itself once it is up to date. Gives true if it changed the roster.
 const upkeep = async (vault) => {
   const { roster, sync } = vault.meta;
@@ -84,8 +59,9 @@ const upkeep = async (vault) => {
   if (sync.enabled) {
     await resendReceipt(vault);
     await repairGrants(vault);
-    await purgeOldTrash(vault);
+    await eraseFormer(vault);
   }
+  await tidy(vault);
 
   return extendRoster(vault);
 };

@@ -3,32 +3,47 @@ import PropTypes from 'prop-types';
 import React, { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Banner, Button, useAttempt, useConfirm, useToast, View } from '../../../components';
+import { Banner, Button, useAttempt, useConfirm, useMenu, useToast, View } from '../../../components';
 import { TEXT } from '../../../modules/strings';
 import { vault } from '../../../store';
 import { selectIsAdmin } from '../../../store/family';
 
-const { afresh, cannotSettle, otherProblem, problems, settled, ways } = TEXT.sync;
+const { afresh, cannotSettle, follow, otherProblem, problems, settled, ways } = TEXT.sync;
 
-// Each is a route, but for `settle` and `afresh`.
+// Each is a route, but for those in `handlers`.
 const WAYS = {
   'bad-entry': ['backup'],
   erased: ['backup', 'afresh'],
   fork: ['settle', 'afresh'],
   limit: ['paywall'],
-  'other-household': ['backup'],
+  'other-household': ['follow', 'backup'],
   'signed-out': ['signIn'],
 };
 
 const Problem = ({ reason }) => {
   const attempt = useAttempt();
   const confirm = useConfirm();
+  const menu = useMenu();
   const navigation = useNavigation();
   const toast = useToast();
   const [maySettle, setMaySettle] = useState(useSelector(selectIsAdmin));
 
   const handlers = {
     afresh: async () => (await confirm({ ...afresh, danger: true })) && attempt(() => vault.startAfresh()),
+
+    follow: async () => {
+      const { ok, value: members } = await attempt(() => vault.findOtherHousehold());
+      if (!ok) return;
+
+      const options = [
+        { ...follow.bring, value: true },
+        { ...follow.leave, danger: true, value: false },
+      ];
+      const bring = await menu({ options, text: follow.text(members), title: follow.title });
+      if (bring || (bring === false && (await confirm({ ...follow.confirmLeave, danger: true })))) {
+        await attempt(() => vault.followAccount({ bring }));
+      }
+    },
 
     settle: async () => {
       const { ok } = await attempt(() => vault.endFork().then(() => vault.syncNow()), {

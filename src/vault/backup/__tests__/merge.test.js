@@ -72,7 +72,7 @@ test('an old backup on a new device signs in, takes what is newer and sends what
   const file = await attach(admin, await addItem(admin, 'Never sent'), photo);
   const { bytes } = await backUp(admin);
   await editItem(adult, wifi, { title: 'Wi-Fi, new router' });
-  await adult.apply([{ id: gone, type: 'purge' }]);
+  await adult.apply([{ id: gone, state: 'live', type: 'purge' }]);
   await adult.syncNow();
 
   const device = await restoredCopy(admin, bytes);
@@ -130,7 +130,7 @@ test.each([
   const [valve, gone] = [await addItem(owner, 'Valve'), await addItem(owner, 'Erased')];
   const backups = [await backUp(owner)];
   await editItem(owner, valve, { title: 'Main valve' });
-  await owner.apply([{ id: gone, type: 'purge' }]);
+  await owner.apply([{ id: gone, state: 'live', type: 'purge' }]);
   await addItem(owner, 'Cabin key', { category: await owner.addCategory('Cabin') });
   backups.push(await backUp(owner));
 

@@ -1,0 +1,123 @@
+import { bytesOf, memberOf, recordsOf, startServer, titlesOf, twoDevices } from './support.js';
+import { MB } from '../../../protocol/limits.js';
+import { addDevice, addItem, addMember, attach, categoryId, createAdmin, editItem, syncAll } from '../testing/index.js';
+
+// An adult on mobile data has attached a file that is too large to go without Wi-Fi.
+const fileWaitingForWifi = async () => {
+  const admin = await createAdmin(await startServer());
+  const adult = await addMember(admin, 'adult', { isMetered: async () => true });
+  const closed = categoryId(admin, 'financial_legal');
+  await admin.setAccess({ access: { [closed]: { adult: 'none' } } });
+  const item = await addItem(adult, 'Deed');
+  const file = await attach(adult, item, bytesOf(6 * MB));
+  await syncAll(adult, admin);
+  await admin.apply([{ id: file, set: { name: 'deed.pdf' }, type: 'patch' }]);
+  await syncAll(admin, adult);
+
+  return { admin, adult, closed, file, item };
+};
+
+describe('a file that only one phone has', () => {
+  test('outlives a move to a category closed to that phone, and arrives when it is opened again', async () => {
+    const { admin, adult, closed, file, item } = await fileWaitingForWifi();
+
+    await admin.apply([{ category: closed, id: item, type: 'move' }]);
+    await syncAll(admin, adult);
+    expect(adult.getState().sync.refused).toMatchObject([{ data: { name: 'deed.pdf' }, id: file }]);
+
+    await admin.setAccess({ access: { [closed]: { adult: 'view' } } });
+    await adult.syncNow({ asked: file });
+    expect(adult.getState().sync.refused).toEqual([]);
+    expect(await admin.readFile(file)).toHaveLength(6 * MB);
+  });
+
+  test('outlives the removal of its member, who can save it elsewhere', async () => {
+    const { admin, adult, file } = await fileWaitingForWifi();
+
+    await admin.removeMember(memberOf(adult));
+    await adult.syncNow();
+    await adult.createHousehold({ name: 'Flat' });
+    await adult.refile(file, categoryId(adult));
+
+    expect(await adult.readFile(recordsOf(adult, 'attachment')[0].id)).toHaveLength(6 * MB);
+  });
+
+  test.each(['leave', 'deleteAccount', 'onlyHere'])('is sent before %s', async (command) => {
+    const { admin, adult, file } = await fileWaitingForWifi();
+
+    await adult[command]();
+
+    expect(await admin.readFile(file)).toHaveLength(6 * MB);
+  });
+
+  test('that keeps failing does not hold up the next', async () => {
+    const admin = await createAdmin(await startServer());
+    const item = await addItem(admin, 'Deed');
+    const [large, small] = [await attach(admin, item, bytesOf(2 * MB)), await attach(admin, item, bytesOf(9))];
+    admin.intercept = (url, options, send) =>
+      options.body?.length > MB ? Promise.reject(new TypeError('Network request failed')) : send(url, options);
+
+    await admin.syncNow().catch(() => {});
+    await admin.syncNow().catch(() => {});
+
+    expect(admin.getState().transfers[small]).toBeUndefined();
+    expect(admin.getState().transfers[large].state).toBe('unsent');
+  });
+});
+
+test('emptying the Trash spares what someone restored while the question was open', async () => {
+  const { first, second } = await twoDevices();
+  const id = await addItem(first, 'Valve');
+  await first.apply([{ id, type: 'trash' }]);
+  await syncAll(first, second);
+
+  await second.apply([{ id, type: 'untrash' }]);
+  await syncAll(second, first);
+  await first.apply([{ id, type: 'purge' }]);
+  await syncAll(first, second);
+
+  expect(titlesOf(second)).toEqual(['Valve']);
+  expect(first.getState().sync.notices).toMatchObject([{ id, type: 'delete-dropped' }]);
+});
+
+describe('a conflict copy that only repeats its original', () => {
+  // Two versions of one item meet after a restore, and after a second restore the other one gets there first.
+  const afterTwoRestores = async (between) => {
+    const { first, second, server } = await twoDevices();
+    const [third, late] = [await addDevice(first), await addDevice(first)];
+    const id = await addItem(first, 'Old');
+    await syncAll(first, second, third, late);
+    const backup = await server.snapshot();
+
+    await editItem(first, id, { title: 'Mine' });
+    await syncAll(first, third);
+    await server.restore(backup);
+    await editItem(second, id, { title: 'Theirs' });
+    await syncAll(second, late, first);
+    await between?.(first);
+    await server.restore(backup);
+    await syncAll(third, first, second);
+
+    return { backup, first, late, second, server, third };
+  };
+
+  test('is dropped, and its version is kept again if a later restore displaces the original', async () => {
+    const { backup, first, late, second, server, third } = await afterTwoRestores();
+    await syncAll(first, second, third);
+    expect(titlesOf(second)).toEqual(['Mine', 'Theirs (copy)']);
+    expect(titlesOf(second, 'trashed')).toEqual([]);
+
+    await server.restore(backup);
+    await syncAll(late, first, second, third);
+    expect(titlesOf(late)).toEqual(['Mine (copy)', 'Theirs']);
+  });
+
+  test('stays if it has a file of its own', async () => {
+    const { second } = await afterTwoRestores((device) =>
+      attach(device, recordsOf(device).find(({ conflictOf }) => conflictOf).id, bytesOf(9)),
+    );
+
+    expect(titlesOf(second)).toEqual(['Mine', 'Mine (copy)', 'Theirs (copy)']);
+    expect(await second.readFile(recordsOf(second, 'attachment')[0].id)).toEqual(bytesOf(9));
+  });
+});
