@@ -5,7 +5,7 @@ import { createAppleStore } from '../billing/apple.js';
 import { createGoogleStore } from '../billing/google.js';
 import { sweep } from '../sweep.js';
 import { onEachDatabase } from '../testing/databases.js';
-import { createFamily } from '../testing/family.js';
+import { createFamily, draftFamily } from '../testing/family.js';
 import { createAppleSigner, startMockStores } from '../testing/mockStores.js';
 
 const productId = 'premium_monthly';
@@ -99,6 +99,24 @@ onEachDatabase((open) => {
 
     await owner.admin.must('DELETE /household', { marker: owner.marker(owner.admin) });
     expect((await buy(other, name, STORES[name].token())).status).toBe(200);
+  });
+
+  test('a purchase moves with its holder to a new household, and the one they left cannot take it back', async () => {
+    const { buy, family, server } = await prepare();
+    const until = server.clock.now + MONTH_MS;
+    const [token, staying] = [STORES.google.token(), await family.add('adult')];
+    STORES.google.paid(until);
+    await buy(family, 'google', token);
+
+    const fresh = draftFamily({ ...family.admin });
+    await fresh.admin.must('POST /households', fresh.upload({ replace: true }));
+    fresh.admin.household = fresh.id;
+    expect((await buy(fresh, 'google', token)).premiumUntil).toBe(until);
+    expect((await staying.pull()).premiumUntil).toBeNull();
+
+    for (const admin of [family.admin, staying])
+      expect((await buy({ admin }, 'google', token)).reason).toBe('receipt-used');
+    expect((await fresh.admin.pull()).premiumUntil).toBe(until);
   });
 
   test('receipts that are forged, unpaid or for something else buy nothing', async () => {

@@ -1,6 +1,7 @@
 import { settlePremium } from './premium.js';
 import { DAY_MS } from '../../protocol/limits.js';
-import { readAsMember } from '../households/access.js';
+import { findAccount } from '../accounts/account.js';
+import { findMembership, readAsMember } from '../households/access.js';
 import { changeAsMember, changeHousehold } from '../households/change.js';
 import { insist } from '../Refusal.js';
 import { fingerprint } from '../secrets.js';
@@ -17,11 +18,21 @@ const nextCheck = (paidUntil, now) => {
   return Math.max(now + HOUR_MS, Math.min(now + DAY_MS, paidUntil - HOUR_MS));
 };
 
-// A change of plan on Google Play has a new token, and is still the same subscription.
-const requireUnclaimed = async (db, id, household) => {
+// A purchase follows whoever holds its receipt out of a household that they have been in, and into their present one.
+// Gives the household that loses it, if there is one.
+const claimPurchase = async (db, id, { household, member }) => {
   const earlier = await db.selectFrom('purchases').select('household').where('id', '=', id).executeTakeFirst();
+  if (!earlier || earlier.household === household) return undefined;
 
-  insist(!earlier || earlier.household === household, 'receipt-used');
+  insist(await findMembership(db, earlier.household, member), 'receipt-used');
+  insist((await findAccount(db, member)).household === household, 'receipt-used');
+  await db
+    .updateTable('purchases')
+    .set({ household })
+    .where((where) => where.and({ ...earlier, id }))
+    .execute();
+
+  return earlier.household;
 };
 
 const verifyPurchase = async (context, call) => {
@@ -33,10 +44,14 @@ const verifyPurchase = async (context, call) => {
   const now = context.now();
   const { paidUntil, reference, replaces } = await store.verify(receipt, { household: call.household, now });
   const status = { checkAt: store.recheck ? nextCheck(paidUntil, now) : null, paidUntil };
+  const losers = new Set();
 
-  return changeAsMember(context, call, async (change) => {
+  const answer = await changeAsMember(context, call, async (change) => {
     const { db, household } = change;
-    if (replaces) await requireUnclaimed(db, fingerprint(receipt.store, replaces), household.id);
+    // A change of plan on Google Play has a new token, and is still the same subscription.
+    for (const token of [replaces, reference].filter(Boolean)) {
+      losers.add(await claimPurchase(db, fingerprint(receipt.store, token), call));
+    }
 
     const bound = await db
       .insertInto('purchases')
@@ -57,6 +72,9 @@ const verifyPurchase = async (context, call) => {
 
     return { premiumUntil: household.premiumUntil };
   });
+  for (const id of losers) if (id) await changeHousehold(context, id, settlePremium);
+
+  return answer;
 };
 
 const recheck = async (context, { checkAt, household, id, paidUntil: known, reference, store }) => {
