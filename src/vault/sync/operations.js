@@ -6,6 +6,9 @@ import { sealCopy } from '../records/envelope.js';
 import { withHistory } from '../records/history.js';
 import { currentRow, rowIn, tombstone } from '../records/rows.js';
 
+// Re-encrypting goes on behind whatever the user is doing, so it takes short turns.
+const ROTATION_BATCH = 80;
+
 // A family's changed copies, and a "moved" row wherever one of them no longer is.
 const rowsFor = (vault, copy) => {
   const held = vault.held.get(copy.id) ?? [];
@@ -84,7 +87,7 @@ const rotationOperations = async (vault) => {
   const rows = isAdmin(head, identity.member) ? [...vault.held.values()].flat().filter(isOld) : [];
   Object.assign(status, { rotating: rows.length, rotationDue: rows.length > 0 });
 
-  const batch = rows.slice(0, BATCH);
+  const batch = rows.slice(0, ROTATION_BATCH);
   const copies = await withHistory(
     vault,
     batch.map((row) => (row === currentRow(vault.held.get(row.id)) ? row : { ...row, history: [] })),

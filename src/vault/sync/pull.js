@@ -20,10 +20,12 @@ const SYNC_TIME_MS = 60000;
 const openAll = (vault, envelopes) =>
   mapInBatches(envelopes, async (envelope) => ({ envelope, row: await openRow(vault, envelope) }));
 
-// Tries again the rows that waited for a key. Call it inside `exclusive`.
+// Tries again the rows that did not open: a key may have come, or the cipher may have failed only once.
+// Call it inside `exclusive`.
 const unlockRows = async (vault) => {
-  const rows = [...vault.held.values()].flat().filter(({ locked }) => locked === 'key');
-  const put = (await openAll(vault, await readEnvelopes(vault, rows))).filter(({ row }) => row.locked !== 'key');
+  const rows = [...vault.held.values()].flat().filter(({ locked }) => locked);
+  const opened = await openAll(vault, await readEnvelopes(vault, rows));
+  const put = opened.filter(({ row }, index) => row.locked !== rows[index].locked);
 
   if (put.length > 0) await commit(vault, { put });
 };

@@ -101,10 +101,12 @@ const send = async (vault, operations, seen, patience) => {
 
     return answer;
   } catch (error) {
-    if (error.reason !== 'too-large' && error.reason !== 'invalid') throw error;
+    // A proxy may allow less than the server does.
+    const reason = error.status === 413 ? 'too-large' : error.reason;
+    if (reason !== 'too-large' && reason !== 'invalid') throw error;
 
     // The server would not read the request. Alone, an operation takes the blame and stops holding up the others.
-    if (operations.length === 1) return { mark: null, results: [{ reason: error.reason }] };
+    if (operations.length === 1) return { mark: null, results: [{ reason }] };
     operations.length = Math.ceil(operations.length / 2);
 
     return send(vault, operations, seen, patience);

@@ -46,14 +46,18 @@ const request = async (vault, method, path, { body, poll, timeout = TIMEOUT_MS, 
     ? { body: JSON.stringify(body), headers: { ...headers, 'content-type': 'application/json' } }
     : { headers };
 
-  const { answer, ok } = await abortable(vault, timeout, async (controller) => {
+  const { answer, ok, status } = await abortable(vault, timeout, async (controller) => {
     if (poll) vault.poll = controller;
     const response = await fetch(url, { ...sent, method, signal: controller.signal });
 
-    return { answer: response.headers.get(HEADER.version) && (await response.json()), ok: response.ok };
+    return {
+      answer: response.headers.get(HEADER.version) && (await response.json()),
+      ok: response.ok,
+      status: response.status,
+    };
   }).catch(() => ({}));
 
-  if (!answer || (!ok && !answer.reason)) throw new VaultError('offline');
+  if (!answer || (!ok && !answer.reason)) throw new VaultError('offline', { status });
   if (!ok)
     throw new VaultError(answer.reason, { marker: answer.marker, session: headers.authorization, total: answer.total });
 
