@@ -74,7 +74,7 @@ const createPhone = async (world, name, person) => {
     await device.close();
     if (database.sqlite.inTransaction) database.sqlite.exec('ROLLBACK');
     Object.assign(state, { dead: false, fuse: undefined });
-    await device.restart();
+    await device.restart({ manual: !(world.live && world.faulty) });
   };
 
   return Object.assign(state, { close: () => device.close().then(() => database.sqlite.close()), device, reboot });

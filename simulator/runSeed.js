@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { CONTENT_ACTIONS } from './contentActions.js';
 import { FAMILY_ACTIONS } from './familyActions.js';
 import { SYNC_ACTIONS } from './syncActions.js';
@@ -5,6 +7,8 @@ import { judge } from './verdict.js';
 import { createWorld, isExpected, tally } from './world.js';
 
 const STEPS = 120;
+// With `live`, background work runs for up to this long between two steps.
+const PAUSE_MS = 10;
 
 const weighted = (actions) =>
   Object.entries(actions).flatMap(([name, [weight, act]]) => Array(weight).fill([name, act]));
@@ -31,6 +35,7 @@ const takeStep = async (world) => {
   const outcome = await Promise.resolve()
     .then(() => act(world, phone))
     .catch((error) => (isExpected(error) ? `failed: ${error.reason ?? 'crash'}` : Promise.reject(error)));
+  if (world.live) await setTimeout(world.random.below(PAUSE_MS));
   for (const other of world.phones) if (other.dead) await other.reboot();
   observe(world);
 
@@ -41,12 +46,13 @@ const takeStep = async (world) => {
 };
 
 // Gives the counts of actions and faults, and on a failure the `error` and the `log` of steps.
-const runSeed = async (seed, { databaseUrl } = {}) => {
-  const world = await createWorld(seed, databaseUrl);
+const runSeed = async (seed, { databaseUrl, live } = {}) => {
+  const world = Object.assign(await createWorld(seed, databaseUrl), { live });
   const { actions, faults, log } = world;
 
   try {
     world.faulty = true;
+    if (live) for (const phone of world.phones) await phone.reboot();
     for (let steps = 0; steps < STEPS; ) if (await takeStep(world)) steps += 1;
     await judge(world, () => observe(world));
 

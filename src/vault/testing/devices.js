@@ -15,9 +15,9 @@ const createDevice = async (server, { manual = true, ...ports } = {}) => {
   };
 
   device.ports = nodePorts({ fetch, ...ports });
-  device.restart = async () => {
+  device.restart = async (options = { manual }) => {
     await device.close?.();
-    Object.assign(device, createVault(device.ports, { manual }));
+    Object.assign(device, createVault(device.ports, options));
     await device.open();
   };
   await device.restart();
