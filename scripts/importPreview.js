@@ -32,7 +32,7 @@ const preview = async (path) => {
 
       return buffer.subarray(0, bytesRead);
     };
-    const { entries, leftOut, skipped } = (await openImport({ read, size }))();
+    const { entries, leftOut, skipped } = await (await openImport({ read, size }))();
 
     if (leftOut.length) console.error(TEXT.transfer.import.leftOut(leftOut));
 

@@ -4,7 +4,7 @@ import React, { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Navigator } from './App.Navigator';
-import { preloadHome } from './App.Scenes';
+import { warmUp } from './App.Scenes';
 import { style } from './App.style';
 import { Failure, ToastProvider, View } from './components';
 import { Lock } from './components/Lock';
@@ -33,7 +33,7 @@ const Root = ({ fontsReady }) => {
 
   useEffect(() => {
     handleOpen();
-    preloadHome();
+    warmUp();
   }, [handleOpen]);
 
   const ready = fontsReady && tried;

@@ -1,12 +1,18 @@
 import React from 'react';
 
 import { loadScreen, Scene } from './components/Scene';
+import { formatDay, today } from './modules/days';
 import { ROUTES } from './screens/routes';
 
 // By route name. Each is made once, so that a navigator that is drawn again leaves its screens alone.
 const SCENES = Object.fromEntries(ROUTES.map(({ load, name }) => [name, (props) => <Scene {...props} load={load} />]));
 
-// Home's code loads while the database opens. If that fails, Home tries again and shows the error.
-const preloadHome = () => loadScreen(ROUTES.find(({ name }) => name === 'home').load).catch(() => {});
+// Uses the wait for the database: Home's code loads, and the first date, which is slow to format, is paid for. If the
+// load fails, Home tries again and shows the error.
+const warmUp = () =>
+  loadScreen(ROUTES.find(({ name }) => name === 'home').load).then(
+    () => formatDay(today()),
+    () => {},
+  );
 
-export { preloadHome, SCENES };
+export { SCENES, warmUp };

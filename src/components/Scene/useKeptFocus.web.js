@@ -6,9 +6,16 @@ const useKeptFocus = (inFront) => {
   const last = useRef();
 
   useEffect(() => {
-    const { activeElement, body } = document;
-    const dropped = activeElement === body || activeElement.closest('[inert]');
-    if (inFront && dropped) (last.current?.isConnected ? last.current : ref.current).focus({ preventScroll: true });
+    if (!inFront) return undefined;
+
+    // Focusing lays the page out, which the next frame does anyway.
+    const frame = requestAnimationFrame(() => {
+      const { activeElement, body } = document;
+      const dropped = activeElement === body || activeElement.closest('[inert]');
+      if (dropped) (last.current?.isConnected ? last.current : ref.current).focus({ preventScroll: true });
+    });
+
+    return () => cancelAnimationFrame(frame);
   }, [inFront]);
 
   const handleFocus = ({ target }) => {

@@ -36,11 +36,11 @@ const attempt = async (read, message) => {
 const openJson = async (text, files) => {
   const json = await attempt(() => JSON.parse(text), refused.brokenJson);
 
-  if (json?.format === ARCHIVE.format) return () => readArchive(json, files);
+  if (json?.format === ARCHIVE.format) return (_, onProgress) => readArchive(json, files, onProgress);
   if (json?.encrypted === true) throw refusal(refused.encrypted);
   if (!Array.isArray(json?.items)) throw refusal(refused.otherJson);
 
-  return () => readBitwarden(json);
+  return (_, onProgress) => readBitwarden(json, onProgress);
 };
 
 const openZip = async (source) => {
@@ -79,7 +79,7 @@ const openReader = async (source) => {
   if (text.includes('\0')) throw refusal(refused.notText);
   if (/^\s*<[?!a-z]/i.test(text)) throw refusal(refused.markup);
 
-  return /^\s*(\{|\[\s*[[\]{"])/.test(text) ? openJson(text) : (choices) => readCsv(text, choices);
+  return /^\s*(\{|\[\s*[[\]{"])/.test(text) ? openJson(text) : (...values) => readCsv(text, ...values);
 };
 
 const sortOut = ({ found, ...rest }) => {
@@ -103,11 +103,11 @@ const sortOut = ({ found, ...rest }) => {
 };
 
 // `source` is `{ size, read(offset, length) }`. Resolves to a function from the user's corrections to what the file
-// holds, so that a preview can change without reading the file again. Either may throw a refusal.
+// holds, so that a preview can change without reading the file again. Either may reject with a refusal.
 const openImport = async (source) => {
   const read = await openReader(source);
 
-  return (choices = {}) => sortOut(read(choices));
+  return async (choices = {}, onProgress) => sortOut(await read(choices, onProgress));
 };
 
 export { openImport };

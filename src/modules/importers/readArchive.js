@@ -8,6 +8,7 @@ import { PARENT_KIND } from '../../../protocol/records.js';
 import { ARCHIVE } from '../archive/format.js';
 import { itemData } from '../items/index.js';
 import { checklistSchema, entrySchema, paymentSchema, tripSchema } from '../planForms.js';
+import { mapInSlices } from '../slices.js';
 import { TEXT } from '../strings/index.js';
 
 const { refused, skips } = TEXT.transfer;
@@ -49,7 +50,7 @@ const DATA_SCHEMAS = {
 };
 
 // `files` reads the ZIP's entries. It is missing when the JSON was picked on its own.
-const readArchive = ({ categories, records, version }, files) => {
+const readArchive = async ({ categories, records, version }, files, onProgress) => {
   if (version > ARCHIVE.version) throw refusal(refused.newerExport);
 
   const listed = categoriesSchema.safeParse(categories).data;
@@ -87,7 +88,9 @@ const readArchive = ({ categories, records, version }, files) => {
     };
   };
 
-  return { files, found: records.map(readRecord), leftOut: [], source: TEXT.transfer.ownExport };
+  const found = await mapInSlices(records, readRecord, onProgress);
+
+  return { files, found, leftOut: [], source: TEXT.transfer.ownExport };
 };
 
 export { readArchive };

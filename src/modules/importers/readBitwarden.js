@@ -2,6 +2,7 @@ import { fieldNamed } from './foundField.js';
 import { foundItem } from './foundItem.js';
 import { IMPORT_LIMITS } from './limits.js';
 import { refusal } from './refusal.js';
+import { mapInSlices } from '../slices.js';
 import { TEXT } from '../strings/index.js';
 
 const { labels, refused, skips } = TEXT.transfer;
@@ -40,7 +41,7 @@ const customField = ({ name, type, value }) => {
   return { kind, label, secret: secret || type === HIDDEN, value: textOf(value) };
 };
 
-const readBitwarden = ({ collections, folders, items }) => {
+const readBitwarden = async ({ collections, folders, items }, onProgress) => {
   if (items.length > IMPORT_LIMITS.rows) throw refusal(refused.tooManyRows(IMPORT_LIMITS.rows));
 
   const folderNames = new Map([...listOf(folders), ...listOf(collections)].map(({ id, name }) => [id, name]));
@@ -81,7 +82,7 @@ const readBitwarden = ({ collections, folders, items }) => {
   const held = (key) => listOf(items).some((item) => (item[key] ?? item.login?.[key])?.length);
 
   return {
-    found: items.map(readItem),
+    found: await mapInSlices(items, readItem, onProgress),
     leftOut: Object.keys(LEFT_OUT).flatMap((key) => (held(key) ? LEFT_OUT[key] : [])),
     source: 'Bitwarden',
   };

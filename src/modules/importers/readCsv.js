@@ -5,6 +5,7 @@ import { fieldNamed } from './foundField.js';
 import { foundItem } from './foundItem.js';
 import { rowChecker } from './rowChecker.js';
 import { columnKey, mentionsSecret, NOTES, TITLES } from './vocabulary.js';
+import { mapInSlices } from '../slices.js';
 import { TEXT } from '../strings/index.js';
 
 const { labels, skips } = TEXT.transfer;
@@ -38,7 +39,7 @@ const titleColumn = (columns, source, body) => {
 };
 
 // `choices` are the user's corrections: `hasHeader`, `title` (a column's index) and `secrets` (booleans by index).
-const readCsv = (text, choices) => {
+const readCsv = async (text, choices, onProgress) => {
   const table = csvTable(text, choices.hasHeader);
   const { above, body, hasHeader, isFamiliar, names } = table;
   const keys = names.map(columnKey);
@@ -74,8 +75,10 @@ const readCsv = (text, choices) => {
     });
   };
 
+  const rows = await mapInSlices(body, readRow, onProgress);
+
   return {
-    found: [...above.map(({ number }) => ({ reason: skips.aboveHeader, row: number })), ...body.map(readRow)],
+    found: [...above.map(({ number }) => ({ reason: skips.aboveHeader, row: number })), ...rows],
     leftOut: names.filter((_, index) => source.leftOut.includes(keys[index])),
     source: source.name,
     table: {

@@ -2,6 +2,7 @@ import { deriveId } from '../../../protocol/bytes.js';
 import { fileType } from '../attachments/fileType.js';
 import { tickChange } from '../checklists.js';
 import { refusal } from './refusal.js';
+import { mapInSlices } from '../slices.js';
 import { TEXT } from '../strings/index.js';
 
 const LAST_IMPORT = 'lastImport';
@@ -39,7 +40,7 @@ const runImport = async (vault, { files, fresh, ids: held, name, onProgress }) =
     }
 
     const categories = await categoryIds(vault, fresh);
-    const newIds = new Map(fresh.map((entry) => [entry, vault.newId()]));
+    const newIds = new Map(await mapInSlices(fresh, (entry) => [entry, vault.newId()]));
     const ids = new Map([...held, ...fresh.map((entry) => [entry.id, newIds.get(entry)])]);
 
     const createOf = (entry) => {
@@ -57,7 +58,7 @@ const runImport = async (vault, { files, fresh, ids: held, name, onProgress }) =
     };
     const ticksOf = (entry) => (entry.ticked ?? []).map((ticked) => tickChange(newIds.get(entry), ticked, true));
 
-    const marks = Object.fromEntries(fresh.map(createOf).map(({ data, id }) => [id, markOf(data)]));
+    const marks = Object.fromEntries(await mapInSlices(fresh.map(createOf), ({ data, id }) => [id, markOf(data)]));
     await vault.writeLocal(LAST_IMPORT, { marks, name });
 
     for (const batch of batches(fresh)) {

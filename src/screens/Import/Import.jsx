@@ -19,12 +19,12 @@ const Import = () => {
   const [opened, setOpened] = useState();
 
   const handlePick = () =>
-    job.run(async () => {
+    job.run(async (onProgress) => {
       const picked = await pick();
       if (!picked) return;
 
       const read = await openImport(picked);
-      setOpened({ first: read(), read });
+      setOpened({ first: await read({}, onProgress), read });
     });
 
   const handleClose = () => {

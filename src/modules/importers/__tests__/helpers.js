@@ -16,7 +16,7 @@ const plain = ({ data: { fields, notes, title } }) => ({
 });
 
 const read = async (content, choices) => {
-  const result = (await openImport(sourceOf(content)))(choices);
+  const result = await (await openImport(sourceOf(content)))(choices);
 
   return { ...result, items: result.entries.filter(({ kind }) => kind === 'item').map(plain) };
 };

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import React, { useMemo, useState } from 'react';
+import React, { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Columns } from './Columns';
 import { Destination } from './Destination';
 import { Entry } from './Entry';
 import { Banner, Button, ListScreen, Row, Text } from '../../../components';
+import { useFetched } from '../../../components/hooks/useFetched';
 import { GLYPH } from '../../../modules/icons';
 import { defaultCategory, planImport } from '../../../modules/importers';
 import { TEXT } from '../../../modules/strings';
@@ -25,7 +26,12 @@ const Preview = ({ first, name, read, onBack, onImport }) => {
   const [choices, setChoices] = useState();
 
   const chosen = household.categories.find(({ id }) => id === categoryId) ?? defaultCategory(household.categories);
-  const found = useMemo(() => (choices ? read(choices) : first), [choices, first, read]);
+  const { error, value } = useFetched(
+    useCallback(async () => choices && { choices, found: await read(choices) }, [choices, read]),
+  );
+  const found = value?.found ?? first;
+  // Until a correction has been read, the preview still shows what it replaces.
+  const outdated = value?.choices !== choices;
   const { fresh, ids, overLimit, skipped } = useMemo(
     () => planImport(found, { chosen, household, plan, records }),
     [chosen, found, household, plan, records],
@@ -42,7 +48,8 @@ const Preview = ({ first, name, read, onBack, onImport }) => {
       footer={
         <Button
           accent
-          disabled={!fresh.length || Boolean(overLimit)}
+          busy={outdated && !error}
+          disabled={!fresh.length || Boolean(overLimit || error)}
           onPress={() => onImport({ files: found.files, fresh, ids })}
         >
           {words.action(fresh.length)}
@@ -68,6 +75,7 @@ const Preview = ({ first, name, read, onBack, onImport }) => {
       title={words.previewTitle}
       onBack={onBack}
     >
+      {error && <Banner error text={TEXT.transfer.problem(error) ?? TEXT.common.problem(error)} />}
       {overLimit && (
         <Banner
           action={{ text: words.plans, onPress: () => navigation.navigate('paywall', { total: overLimit.total }) }}
