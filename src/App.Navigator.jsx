@@ -4,24 +4,21 @@ import PropTypes from 'prop-types';
 import React, { useState } from 'react';
 
 import { Redirects } from './App.Redirects';
-import { SCENES } from './App.Scenes';
+import { SCENES, screenLayout } from './App.Scenes';
 import { style } from './App.style';
 import { Tabs } from './App.Tabs';
 import { Dialog } from './components/Dialog';
 import { Entitlement } from './components/Entitlement';
 import { InviteLinks } from './components/InviteLinks';
 import { Reminders } from './components/Reminders';
-import { Inert } from './components/Scene';
 import { ROUTES } from './screens/routes';
 import { navigationTheme, useTheme } from './theme';
 
 const Stack = createNativeStackNavigator();
 
-const SHEETS = ['dialog', ...ROUTES.filter(({ kind }) => kind === 'sheet').map(({ name }) => name)];
-
 // Contained modals stay inside the app's own view on iOS, so the toast and the lock are drawn above them.
 const screenOptions = ({ navigation, route }) => {
-  if (SHEETS.includes(route.name))
+  if (route.name === 'dialog')
     return {
       animation: 'fade',
       contentStyle: style.sheet,
@@ -38,11 +35,9 @@ const screenOptions = ({ navigation, route }) => {
   // iOS would push a card behind the sheet that opened it.
   return {
     headerShown: false,
-    presentation: below.some(({ name }) => SHEETS.includes(name)) ? 'containedModal' : 'card',
+    presentation: below.some(({ name }) => name === 'dialog') ? 'containedModal' : 'card',
   };
 };
-
-const screenLayout = ({ children }) => <Inert>{children}</Inert>;
 
 const Navigator = ({ stage }) => {
   const { dark } = useTheme();

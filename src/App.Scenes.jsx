@@ -1,11 +1,13 @@
 import React from 'react';
 
-import { loadScreen, Scene } from './components/Scene';
+import { Inert, loadScreen, Scene } from './components/Scene';
 import { formatDay, today } from './modules/days';
 import { ROUTES } from './screens/routes';
 
 // By route name. Each is made once, so that a navigator that is drawn again leaves its screens alone.
 const SCENES = Object.fromEntries(ROUTES.map(({ load, name }) => [name, (props) => <Scene {...props} load={load} />]));
+
+const screenLayout = ({ children }) => <Inert>{children}</Inert>;
 
 // Uses the wait for the database: Home's code loads, and the first date, which is slow to format, is paid for. If the
 // load fails, Home tries again and shows the error.
@@ -15,4 +17,4 @@ const warmUp = () =>
     () => {},
   );
 
-export { SCENES, warmUp };
+export { SCENES, screenLayout, warmUp };

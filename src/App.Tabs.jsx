@@ -4,18 +4,15 @@ import { Platform, useWindowDimensions } from 'react-native';
 import StyleSheet from 'react-native-extended-stylesheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCENES } from './App.Scenes';
+import { SCENES, screenLayout } from './App.Scenes';
 import { style } from './App.style';
 import { Icon, View } from './components';
-import { Inert } from './components/Scene';
 import { ROUTES } from './screens/routes';
 import { useTheme } from './theme';
 
 const Tab = createBottomTabNavigator();
 
 const TABS = ROUTES.filter(({ kind }) => kind === 'tab');
-
-const screenLayout = ({ children }) => <Inert>{children}</Inert>;
 
 const optionsOf = ({ glyph, label }) => ({
   tabBarAccessibilityLabel: label,

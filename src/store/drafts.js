@@ -1,16 +1,10 @@
 import { vault } from './engine';
+import { createLock } from '../vault/async';
 
 const NAME = 'itemDrafts';
 
-let last = Promise.resolve();
-
 // In turn, so that a late write cannot bring back a draft that was saved or discarded.
-const inTurn = (job) => {
-  const result = last.then(job);
-  last = Promise.allSettled([result]);
-
-  return result;
-};
+const inTurn = createLock();
 
 const read = async () => (await vault.readLocal(NAME)) ?? {};
 

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { vault } from './engine';
+import { selectMayEdit } from './plans';
 import { selectChildren, selectRecord } from './records';
-import { selectCategory, selectTransfers } from './selectors';
+import { selectTransfers } from './selectors';
 import { changesOf } from '../modules/attachments/draft';
 
 // The viewer's route holds only an id, so a file that is not saved yet is looked up here.
@@ -15,7 +16,7 @@ const selectAttachments = createSelector([selectChildren], (children) => [...chi
 
 const selectTransfer = (state, id) => selectTransfers(state)[id];
 
-const selectMayAttach = (state, item) => selectCategory(state, selectRecord(state, item)?.category)?.level === 'edit';
+const selectMayAttach = (state, item) => selectMayEdit(state, selectRecord(state, item));
 
 const roomForAttachments = () => {
   const { limits, totals } = vault.getState().plan;

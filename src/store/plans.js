@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectCategories, selectLive } from './index';
+import { selectEditableCategories } from './items';
+import { selectLive } from './records';
 import { byDate } from '../modules/days';
 
 const selectKind = (kind) => (state) => selectLive(state, kind);
@@ -21,18 +22,6 @@ const selectTicked = createSelector(selectKind('tick'), (ticks) => {
   return ticked;
 });
 
-const selectEditableCategories = createSelector(selectCategories, (categories) =>
-  categories.filter(({ level }) => level === 'edit'),
-);
-
 const selectMayEdit = (state, record) => selectEditableCategories(state).some(({ id }) => id === record?.category);
 
-export {
-  selectChecklists,
-  selectEditableCategories,
-  selectMayEdit,
-  selectPayments,
-  selectReadablePayments,
-  selectTicked,
-  selectTrips,
-};
+export { selectChecklists, selectMayEdit, selectPayments, selectReadablePayments, selectTicked, selectTrips };

@@ -1,4 +1,4 @@
-import { vault } from './index';
+import { vault } from './engine';
 import { createTestBilling, storeBilling } from '../services/billing';
 import { defaultServer } from '../services/defaultServer';
 

@@ -1,4 +1,4 @@
-import { selectSetting, setSetting } from './index';
+import { selectSetting, setSetting } from './settings';
 import { askPermission, readPermission, replaceReminders } from '../services/notifications';
 
 // `granted`, `ask`, `denied` (only the system's settings can change it) or `unavailable`.

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { checkForm } from '../../modules/planForms';
 import { TEXT } from '../../modules/strings';
 import { selectRecord, vault } from '../../store';
-import { selectEditableCategories } from '../../store/plans';
+import { selectEditableCategories } from '../../store/items';
 import { useAttempt, useBusy, useLeaveGuard, useLeaveScreen, useToast } from '../hooks';
 
 // The form for a new record that starts as `blank()`, or for the record `id`. `schemaFor` is given the data that was

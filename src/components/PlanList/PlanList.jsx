@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
-import { selectEditableCategories } from '../../store/plans';
+import { selectEditableCategories } from '../../store/items';
 import { Empty } from '../Empty';
 import { ListScreen } from '../Screen';
 

@@ -45,7 +45,8 @@ const ListScreen = ({
             </View>
           }
           style={style.scroll}
-          windowSize={9}
+          maxToRenderPerBatch={6}
+          windowSize={5}
           {...(others.sections && { renderSectionFooter, renderSectionHeader, stickySectionHeadersEnabled: false })}
           {...others}
         />

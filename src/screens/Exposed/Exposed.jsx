@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import React, { useCallback, useMemo } from 'react';
+import React, { memo, useCallback, useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Empty, ListScreen, Row, Spinner, Text } from '../../components';
@@ -16,10 +16,8 @@ const { exposed } = TEXT.family;
 
 const secretsOf = ({ data }) => data.fields.filter(({ secret }) => secret).map(({ label }) => label);
 
-const Exposed = ({ navigation, route }) => {
-  const { id } = route.params;
+const Secrets = memo(function Secrets({ id, items, navigation }) {
   const { names } = useSelector(selectHousehold);
-  const items = useSelector(selectItems);
   const { error, value } = useFetched(useCallback(async () => ({ ids: await readExposure(id) }), [id]));
 
   const known = value?.ids;
@@ -49,7 +47,18 @@ const Exposed = ({ navigation, route }) => {
       {loaded && !known && <Text caption>{exposed.guessed}</Text>}
     </ListScreen>
   );
+});
+
+Secrets.propTypes = {
+  id: PropTypes.string.isRequired,
+  items: PropTypes.array.isRequired,
+  navigation: PropTypes.object.isRequired,
 };
+
+// Re-encrypting replaces every record while this screen is open, so the list follows only when there is time.
+const Exposed = ({ navigation, route }) => (
+  <Secrets id={route.params.id} items={useDeferredValue(useSelector(selectItems))} navigation={navigation} />
+);
 
 Exposed.propTypes = { navigation: PropTypes.object.isRequired, route: PropTypes.object.isRequired };
 
