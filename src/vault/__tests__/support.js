@@ -1,5 +1,5 @@
 import { createStandIn } from '../../../server/testing/standIn.js';
-import { addDevice, createAdmin } from '../testing/index.js';
+import { addDevice, addItem, addMember, createAdmin, syncAll } from '../testing/index.js';
 
 const opened = [];
 
@@ -19,6 +19,23 @@ const twoDevices = async (options) => {
   const first = await createAdmin(server);
 
   return { first, second: await addDevice(first), server };
+};
+
+const syncedItem = async (title = 'Valve') => {
+  const devices = await twoDevices();
+  const id = await addItem(devices.first, title);
+  await syncAll(devices.first, devices.second);
+
+  return { ...devices, id };
+};
+
+const family = async (...roles) => {
+  const server = await startServer();
+  const admin = await createAdmin(server);
+  const members = [];
+  for (const role of roles) members.push(await addMember(admin, role, { name: `${role}${members.length}` }));
+
+  return { admin, members, server };
 };
 
 const recordsOf = (device, kind = 'item', state = 'live') =>
@@ -51,4 +68,16 @@ const loseNextReply = (device) => {
   };
 };
 
-export { bytesOf, closing, loseNextReply, memberOf, recordsOf, startServer, titlesOf, twoDevices, until };
+export {
+  bytesOf,
+  closing,
+  family,
+  loseNextReply,
+  memberOf,
+  recordsOf,
+  startServer,
+  syncedItem,
+  titlesOf,
+  twoDevices,
+  until,
+};
