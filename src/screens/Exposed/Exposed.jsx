@@ -2,11 +2,12 @@ import PropTypes from 'prop-types';
 import React, { memo, useCallback, useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Empty, ListScreen, Row, Spinner, Text } from '../../components';
+import { SecretRow } from './components/SecretRow';
+import { Empty, ListScreen, Spinner, Text } from '../../components';
 import { useFetched } from '../../components/hooks/useFetched';
 import { Rotation } from '../../components/Rotation';
 import { GLYPH } from '../../modules/icons';
-import { glyphOf, mainSecret, sortItems, titleOf } from '../../modules/items';
+import { mainSecret, sortItems } from '../../modules/items';
 import { TEXT } from '../../modules/strings';
 import { selectHousehold } from '../../store';
 import { readExposure } from '../../store/family';
@@ -14,9 +15,9 @@ import { selectItems } from '../../store/items';
 
 const { exposed } = TEXT.family;
 
-const secretsOf = ({ data }) => data.fields.filter(({ secret }) => secret).map(({ label }) => label);
+const renderItem = ({ item }) => <SecretRow item={item} />;
 
-const Secrets = memo(function Secrets({ id, items, navigation }) {
+const Secrets = memo(function Secrets({ id, items }) {
   const { names } = useSelector(selectHousehold);
   const { error, value } = useFetched(useCallback(async () => ({ ids: await readExposure(id) }), [id]));
 
@@ -32,14 +33,7 @@ const Secrets = memo(function Secrets({ id, items, navigation }) {
     <ListScreen
       data={loaded ? listed : []}
       empty={loaded ? <Empty glyph={GLYPH.done} text={exposed.emptyText} title={exposed.empty} /> : <Spinner />}
-      renderItem={({ item }) => (
-        <Row
-          caption={secretsOf(item).join(', ')}
-          glyph={glyphOf(item)}
-          title={titleOf(item)}
-          onPress={() => navigation.navigate('item', { id: item.id })}
-        />
-      )}
+      renderItem={renderItem}
       subtitle={exposed.text(names[id])}
       title={exposed.title}
     >
@@ -49,17 +43,11 @@ const Secrets = memo(function Secrets({ id, items, navigation }) {
   );
 });
 
-Secrets.propTypes = {
-  id: PropTypes.string.isRequired,
-  items: PropTypes.array.isRequired,
-  navigation: PropTypes.object.isRequired,
-};
+Secrets.propTypes = { id: PropTypes.string.isRequired, items: PropTypes.array.isRequired };
 
 // Re-encrypting replaces every record while this screen is open, so the list follows only when there is time.
-const Exposed = ({ navigation, route }) => (
-  <Secrets id={route.params.id} items={useDeferredValue(useSelector(selectItems))} navigation={navigation} />
-);
+const Exposed = ({ route }) => <Secrets id={route.params.id} items={useDeferredValue(useSelector(selectItems))} />;
 
-Exposed.propTypes = { navigation: PropTypes.object.isRequired, route: PropTypes.object.isRequired };
+Exposed.propTypes = { route: PropTypes.object.isRequired };
 
 export { Exposed };

@@ -2,6 +2,8 @@ import { FRAME, frameWriter } from './frames.js';
 import { toBytes, toHex } from '../../../protocol/bytes.js';
 import { MB } from '../../../protocol/limits.js';
 
+// Small, because encoding a part holds up the screen.
+const PART_CHARS = MB / 4;
 const NOT_HERE = ['disk-full', 'downloading', 'queued', 'wifi'];
 
 // Files that are still on the server come first, if it can be reached.
@@ -31,7 +33,7 @@ const writeCopy = async (write, copy) => {
     for (const each of value) {
       part.push(JSON.stringify(each));
       chars += part.at(-1).length;
-      if (chars < MB) continue;
+      if (chars < PART_CHARS) continue;
 
       await writePart(`[${part.join()}]`);
       [part, chars] = [[], 0];
