@@ -33,7 +33,7 @@ const usePlanForm = ({ blank, id, kind, parent, schemaFor, suggest = () => [], o
 
     return [
       category !== opened.category && { type: 'move', id, category },
-      !dequal(data, opened.data) && { type: 'edit', id, data, base: opened.data },
+      !dequal(data, opened.data) && { type: 'edit', id, kind, data, base: opened.data },
     ].filter(Boolean);
   };
 

@@ -6,7 +6,7 @@ import { toBytes } from '../../../protocol/bytes.js';
 import { LIMITS } from '../../../protocol/limits.js';
 import { PARENT_KIND } from '../../../protocol/records.js';
 import { ARCHIVE } from '../archive/format.js';
-import { itemData } from '../items/index.js';
+import { itemData, titleOf } from '../items/index.js';
 import { checklistSchema, entrySchema, paymentSchema, tripSchema } from '../planForms.js';
 import { mapInSlices } from '../slices.js';
 import { TEXT } from '../strings/index.js';
@@ -72,11 +72,13 @@ const readArchive = async ({ categories, records, version }, files, onProgress) 
   const readRecord = (given, index) => {
     const row = index + 1;
     const record = recordSchema.safeParse(given).data;
-    const data = record && DATA_SCHEMAS[record.kind].safeParse(record.data).data;
-    if (!data) return { reason: skips.unreadable, row };
+    if (!record) return { reason: skips.unreadable, row };
 
-    const reason = problemWith({ ...record, data });
-    if (reason) return { reason, row, title: data.title ?? data.name };
+    const { data, error } = DATA_SCHEMAS[record.kind].safeParse(record.data);
+    const reason = error
+      ? skips.invalid(error.issues[0].path.join('.'), skips.unreadable)
+      : problemWith({ ...record, data });
+    if (reason) return { reason, row, title: text.safeParse(titleOf(record)).data };
 
     kinds.set(record.id, record.kind);
 

@@ -143,9 +143,9 @@ describe('the readable export', () => {
     const { entries, skipped } = await read(zipSync({ Export: files }));
 
     expect(entries.map(({ kind }) => kind).sort()).toEqual(['attachment', 'checklist', 'item', 'payment']);
-    expect(skipped.map(({ reason }) => reason)).toEqual([
-      'It is incomplete or damaged.',
-      'The item or trip that it belongs to is missing.',
+    expect(skipped.map(({ reason, title }) => [title, reason])).toEqual([
+      ['Coast', 'startDate: It is incomplete or damaged.'],
+      ['Out', 'The item or trip that it belongs to is missing.'],
     ]);
   });
 

@@ -67,7 +67,13 @@ const Generator = ({ initial, onClose }) => {
         onChange={(chosen) => setRecipe(recipeFor(chosen))}
       />
       <View row spaceBetween>
-        <IconButton disabled={size <= min} glyph="minus" label={words.shorter} solid onPress={() => resize(-1)} />
+        <IconButton
+          disabled={size <= min}
+          glyph={GLYPH.subtract}
+          label={words.shorter}
+          solid
+          onPress={() => resize(-1)}
+        />
         <Text bold>{words.length(size, style)}</Text>
         <IconButton disabled={size >= max} glyph={GLYPH.add} label={words.longer} solid onPress={() => resize(1)} />
       </View>
