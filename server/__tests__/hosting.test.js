@@ -19,6 +19,8 @@ const startSmtp = async () => {
     disableReverseLookup: true,
     onAuth: ({ password, username }, _, done) =>
       done(password === 'p@ss' ? null : new Error('No.'), { user: username }),
+    onRcptTo: ({ address }, _, done) =>
+      done(address.startsWith('unknown') ? new Error(`<${address}>: no such user`) : null),
     onData: (stream, { envelope }, done) =>
       text(stream).then((body) => done(null, mails.push({ ...envelope, body }) && 'OK')),
   });
@@ -85,6 +87,11 @@ test('a public server mails its codes, logs no secret, limits each address and t
       await server.start();
       admin.server.url = server.url;
       expect(await guess('203.0.113.1')).toBe('rate-limited');
+
+      expect((await admin.call('POST /auth/code', { email: 'unknown@example.org' })).reason).toBe('unavailable');
+      await server.stop();
+      expect(server.log).toContain('no such user');
+      expect(server.log).not.toContain('unknown@');
     } finally {
       smtp.close();
     }
