@@ -1,5 +1,5 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import base64 from 'base64-js';
 
 const encoder = new TextEncoder();
@@ -17,14 +17,4 @@ const deriveId = (purpose, ...parts) => bytesToHex(digest(purpose, ...parts).sub
 
 const { fromByteArray: toBase64, toByteArray: fromBase64 } = base64;
 
-export {
-  bytesToHex as toHex,
-  deriveId,
-  digest,
-  fromBase64,
-  hexToBytes as fromHex,
-  labelled,
-  toBase64,
-  toBytes,
-  toText,
-};
+export { bytesToHex as toHex, deriveId, digest, fromBase64, labelled, toBase64, toBytes, toText };

@@ -26,7 +26,8 @@ const keyIdOf = (key) => deriveId('category-key', key);
 // Signatures are malleable, so the chain links bodies alone.
 const hashOf = ({ body }) => toHex(digest('entry', body));
 
-const roleLevel = (head, role, categoryId) => {
+const levelOf = (head, member, categoryId) => {
+  const role = head.members[member]?.role;
   const category = head.categories[categoryId];
   if (!category || !role) return 'none';
   if (role === 'admin') return 'edit';
@@ -35,8 +36,6 @@ const roleLevel = (head, role, categoryId) => {
 
   return role === 'teen' && level === 'edit' && !head.teenEdit ? 'view' : level;
 };
-
-const levelOf = (head, member, categoryId) => roleLevel(head, head.members[member]?.role, categoryId);
 
 const canSee = (head, member, categoryId) => levelOf(head, member, categoryId) !== 'none';
 
@@ -68,7 +67,6 @@ export {
   losesReader,
   memberIdOf,
   newestKey,
-  roleLevel,
   ROLES,
   ROSTER_FORMAT,
   storedHead,

@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 
 import { isNews, receive } from './receive.js';
 import { settle } from './request.js';
-import { canSee, newestKey } from '../../../protocol/roster.js';
+import { newestKey } from '../../../protocol/roster.js';
 import { mapInBatches } from '../async.js';
 import { headOf } from '../context.js';
 import { isWellFormed, openRow } from '../records/envelope.js';
@@ -112,10 +112,7 @@ const pull = async (vault, pages) => {
   if (vault.epoch !== epoch) return false;
 
   vault.status.fork = null;
-  const { member } = vault.identity;
-  const wanted = page.records.filter(
-    (row) => isWellFormed(row) && canSee(headOf(vault), member, row.category) && isNews(vault, row),
-  );
+  const wanted = page.records.filter((row) => isWellFormed(row) && isNews(vault, row));
   const incoming = await openAll(vault, wanted);
 
   return Boolean(await ifCurrent(() => storePage(vault, page, incoming))) && !page.more;
