@@ -92,6 +92,21 @@ test('a second tab takes over, and the first says so and can take it back', asyn
 
   await expect(first.getByText('Home Wi-Fi')).toBeVisible();
   await expect(second.getByText(elsewhere.title)).toBeVisible();
+
+  // A form that keeps no draft holds on to the vault until the other tab has been told. Nobody answers a hidden tab.
+  const payee = first.getByRole('textbox', { name: TEXT.plans.payee });
+  first.on('dialog', (dialog) => dialog.dismiss());
+  await first.getByRole('tab', { name: TEXT.plans.payments }).click();
+  await first.getByRole('button', { name: TEXT.plans.newPayment }).first().click();
+  await payee.fill('Water company');
+  await second.reload();
+  await expect(second.getByText(elsewhere.text)).toBeVisible();
+  await expect(payee).toHaveValue('Water company');
+
+  await second.getByRole('button', { name: elsewhere.action }).click();
+
+  await expect(second.getByText('Home Wi-Fi')).toBeVisible();
+  await expect(first.getByText(elsewhere.title)).toBeVisible();
 });
 
 test('a new version waits while the app is in use, and takes over at the next start', async ({ browser }, testInfo) => {

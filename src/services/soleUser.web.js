@@ -1,5 +1,6 @@
 import { startInstalledApp } from './installation.web';
 import { failure } from './modules/failure';
+import { stopWarning, wouldLoseText } from './unload.web';
 
 const LOCK = 'household-database';
 const GAVE_WAY = 'gave-way';
@@ -10,28 +11,44 @@ const GIVE_UP_MS = 20_000;
 
 const channel = new BroadcastChannel(LOCK);
 let workerStarted = false;
+// Whoever tries again has been told about the other tab, and about saving there first.
+let told = false;
 
 // expo-sqlite's worker holds its files until the page goes, and cannot start twice. So letting go is a reload.
 const reload = () => new Promise(() => location.reload());
 
-const giveWay = () => {
+const elsewhere = (cause) => {
+  told = true;
+
+  return failure('elsewhere', cause);
+};
+
+const giveWay = ({ data }) => {
+  if (!data.told && wouldLoseText()) return channel.postMessage({ refused: true });
+
+  // The browser's own question would wait unseen in this tab, and hold up the other.
+  stopWarning();
   sessionStorage.setItem(GAVE_WAY, 'yes');
   channel.close();
   reload();
 };
 
 const takeOver = async () => {
-  const asking = setInterval(() => channel.postMessage('take over'), ASK_EVERY_MS);
+  const wait = new AbortController();
+  const asking = setInterval(() => channel.postMessage({ told }), ASK_EVERY_MS);
+  const deadline = setTimeout(() => wait.abort(), GIVE_UP_MS);
+  channel.onmessage = ({ data }) => data.refused && wait.abort();
 
   try {
     await new Promise((granted, refused) => {
       const holdForever = () => new Promise(() => granted());
-      navigator.locks.request(LOCK, { signal: AbortSignal.timeout(GIVE_UP_MS) }, holdForever).catch(refused);
+      navigator.locks.request(LOCK, { signal: wait.signal }, holdForever).catch(refused);
     });
   } catch (error) {
-    throw failure('elsewhere', error);
+    throw elsewhere(error);
   } finally {
     clearInterval(asking);
+    clearTimeout(deadline);
   }
   channel.onmessage = giveWay;
 };
@@ -52,7 +69,7 @@ const openAlone = async (open) => {
 
   if (sessionStorage.getItem(GAVE_WAY)) {
     sessionStorage.removeItem(GAVE_WAY);
-    throw failure('elsewhere');
+    throw elsewhere();
   }
 
   await takeOver();

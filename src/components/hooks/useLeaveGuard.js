@@ -7,12 +7,12 @@ import { warnBeforeUnload } from '../../services/unload';
 
 // Asks before a changed form is left. The function that it returns lets the next departure through, after a save.
 // While `saving`, it stays without asking: the save closes it, or shows why it failed.
-const useLeaveGuard = (dirty, { question = TEXT.common.leave, saving, onDiscard } = {}) => {
+const useLeaveGuard = (dirty, { drafted, question = TEXT.common.leave, saving, onDiscard } = {}) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const released = useRef(false);
 
-  useEffect(() => (dirty ? warnBeforeUnload() : undefined), [dirty]);
+  useEffect(() => (dirty ? warnBeforeUnload({ drafted }) : undefined), [dirty, drafted]);
 
   usePreventRemove(Boolean(dirty), async ({ data }) => {
     if (!released.current) {

@@ -81,7 +81,7 @@ const common = {
   opening: {
     elsewhere: {
       action: 'Use it here',
-      text: 'Your vault is open in one tab at a time.',
+      text: 'Your vault is open in one tab at a time. If you were filling in a form there, save it first.',
       title: 'Open in another tab',
     },
     failed: {

@@ -38,6 +38,7 @@ const useSave = ({ close, data, dirty, draft: { base, category, files, id, isNew
   });
 
   const release = useLeaveGuard(dirty, {
+    drafted: true,
     saving,
     onDiscard: () => attempt(() => Promise.all([close(), discardAttachments(files)])),
   });
