@@ -6,6 +6,15 @@ import { fold } from '../search/fold.js';
 // The order in which a hospital desk asks.
 const CARD_ORDER = ['medical', 'allergy', 'medication', 'healthInsurance', 'insurance'];
 
+// A burst pipe is the likeliest reason to look, and does the most damage by the minute.
+const SHUTOFF_ORDER = ['Water', 'Gas', 'Electricity'];
+
+const urgency = ({ data }) => {
+  const index = SHUTOFF_ORDER.indexOf(openValue(data, 'utility'));
+
+  return index < 0 ? SHUTOFF_ORDER.length : index;
+};
+
 const place = ({ data }) => CARD_ORDER.indexOf(data.template);
 
 const isCover = ({ data }) =>
@@ -18,17 +27,21 @@ const spaced = (text) =>
     .split(/[\s,;.&/()、]+/)
     .join(' ')} `;
 
+const nameKey = (name = '') => name.trim().normalize('NFC').toLowerCase();
+
 // A medical item joins a card only by name: a guess could put one person's allergy on another's card.
 const peopleOf = (items) => {
   const cards = new Map();
   const cardFor = (key, name) => cards.get(key) ?? cards.set(key, { items: [], key, name }).get(key);
 
-  for (const item of items) {
-    const about = item.data.about?.trim() ?? '';
+  const subjects = new Set(items.map(({ data }) => nameKey(data.about)));
 
-    if (about) cardFor(about.normalize('NFC').toLowerCase(), about).items.push(item);
-    else if (item.data.template === 'medical')
-      cardFor(`${fold(item.data.title)} ${item.id}`, item.data.title).items.push(item);
+  for (const item of items) {
+    const { about, template, title } = item.data;
+    const name = about?.trim() || (template === 'medical' && subjects.has(nameKey(title)) && title.trim());
+
+    if (name) cardFor(nameKey(name), name).items.push(item);
+    else if (template === 'medical') cardFor(`${fold(title)} ${item.id}`, title).items.push(item);
     else if (!isCover(item)) cardFor('', '').items.push(item);
   }
 
@@ -70,7 +83,7 @@ const emergencyOf = (items, categories) => {
     contacts: those(isEmergencyContact),
     people: peopleOf(those(isMedical).sort((a, b) => place(a) - place(b))),
     plans: those(({ data }) => data.template === 'plan'),
-    shutoffs: those(({ data }) => data.template === 'shutoff'),
+    shutoffs: those(({ data }) => data.template === 'shutoff').sort((a, b) => urgency(a) - urgency(b)),
   };
 };
 

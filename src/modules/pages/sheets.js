@@ -37,6 +37,17 @@ const emergencyGroups = (household, records) => {
   ];
 };
 
+// What a sitter or a guest is usually given leads both the list to tick and the sheet. The rest follows by category.
+const handOverGroups = (household, records) => {
+  const items = records.filter(({ kind }) => kind === 'item');
+  const having = (template) => sortItems(items.filter(({ data }) => data.template === template));
+  const { contacts } = emergencyOf(items, household.categories);
+  const first = new Set([...having('babysitter'), ...having('allergy'), ...contacts, ...having('wifi')]);
+  const others = records.filter((record) => !first.has(record));
+
+  return [{ heading: pages.essentials, records: [...first] }, ...byCategory(household, others)];
+};
+
 const sectionsOf = (groups, toBlock) =>
   groups
     .filter(({ records }) => records.length)
@@ -47,7 +58,7 @@ const sectionsOf = (groups, toBlock) =>
 const handOverSheet = ({ day, emergency, household, intro, picks, records, title }) => {
   const childrenOf = childrenBy(records.filter(isPicture));
   const picked = records.filter(({ id }) => picks[id]);
-  const groups = (emergency ? emergencyGroups : byCategory)(household, picked);
+  const groups = (emergency ? emergencyGroups : handOverGroups)(household, picked);
 
   return {
     caption: captionOf(household, day),
@@ -107,4 +118,4 @@ const recoverySheet = ({ account, day, words }) => ({
   words,
 });
 
-export { binderSheet, childrenBy, emergencyGroups, byCategory, handOverSheet, recoverySheet };
+export { binderSheet, childrenBy, emergencyGroups, handOverGroups, handOverSheet, recoverySheet };

@@ -26,6 +26,8 @@ const Emergency = ({ navigation }) => {
   const groups = useMemo(() => groupsOf(emergency), [emergency]);
   const [chosen, setChosen] = useState(ALL);
   const only = groups.find(({ key }) => key === chosen);
+  // Shutoffs and contacts already open the list, so the names get the places that show without a swipe.
+  const filters = groups.slice(0, MAX_FILTERS).sort((a, b) => b.isPerson - a.isPerson);
   const words = TEXT.vault.emergency;
 
   return (
@@ -34,7 +36,7 @@ const Emergency = ({ navigation }) => {
         groups.length > 0 && {
           glyph: GLYPH.print,
           label: words.print,
-          onPress: () => navigation.navigate('handOver', { preset: 'emergency' }),
+          onPress: () => navigation.navigate('handOver', { only: only?.data.map(({ id }) => id), preset: 'emergency' }),
         },
       ]}
       after={only ? null : <Missing emergency={emergency} />}
@@ -60,7 +62,7 @@ const Emergency = ({ navigation }) => {
             label={words.show}
             options={[
               { text: words.all, value: ALL },
-              ...groups.slice(0, MAX_FILTERS).map(({ key, title }) => ({ text: title, value: key })),
+              ...filters.map(({ key, title }) => ({ text: title, value: key })),
             ]}
             value={only ? chosen : ALL}
             onChange={setChosen}

@@ -145,6 +145,27 @@ test('Emergency gathers shutoffs, contacts, the plan, and one card for each pers
   ]);
 });
 
+test('the water shutoff comes first, and a profile titled with just a name is on that person’s card', () => {
+  const { people, shutoffs } = emergencyOf(
+    [
+      item('shutoff', 'Boiler oil'),
+      item('shutoff', 'Breaker panel', { utility: 'Electricity' }),
+      item('shutoff', 'Gas meter', { utility: 'Gas' }),
+      item('shutoff', 'Stopcock', { utility: 'Water' }),
+      item('medical', 'Chris '),
+      item('medical', 'Chris’s mother'),
+      item('allergy', 'Penicillin', {}, { about: 'chris' }),
+    ],
+    [],
+  );
+
+  expect(titles(shutoffs)).toEqual(['Stopcock', 'Gas meter', 'Breaker panel', 'Boiler oil']);
+  expect(people.map(({ items, name }) => [name, items.length])).toEqual([
+    ['Chris', 2],
+    ['Chris’s mother', 1],
+  ]);
+});
+
 test('the one health plan that names nobody shows for everyone who has none of their own', () => {
   const cards = (...items) => emergencyOf(items, []).people.map((card) => [card.name, ...titles(card.items)]);
   const ann = item('allergy', 'Nuts', {}, { about: 'Ann' });

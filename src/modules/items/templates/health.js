@@ -62,12 +62,9 @@ const health = [
       field('substance', 'Allergic to'),
       choice('severity', 'Severity', ['Mild', 'Serious', 'Life-threatening']),
       field('steps', 'What to do', 'steps'),
-    ],
-    more: [
-      field('reaction', 'Reaction'),
       field('injector', 'Where the injector is'),
-      field('expires', 'Injector expires', 'expiry'),
     ],
+    more: [field('reaction', 'Reaction'), field('expires', 'Injector expires', 'expiry')],
   },
   {
     id: 'medication',

@@ -45,12 +45,12 @@ const home = [
       choice('utility', 'Utility', ['Water', 'Gas', 'Electricity']),
       field('where', 'Where it is', 'long'),
       field('turn', 'Which way to turn'),
+      field('phone', 'Emergency phone', 'phone'),
     ],
     more: [
       field('tool', 'Tool, and where it is'),
       field('warning', 'Warning', 'long'),
       field('steps', 'Steps', 'steps'),
-      field('phone', 'Emergency phone', 'phone'),
     ],
   },
   {

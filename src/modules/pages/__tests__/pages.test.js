@@ -56,6 +56,13 @@ test('V3: text is printed as typed, wherever it stands on any page', () => {
   }
 });
 
+test('a hand-over sheet opens with what a sitter needs, and prints each record once', () => {
+  const records = [wifi, item('code', 'Alarm', {}), item('allergy', 'Peanuts', {}), item('babysitter', 'Evening', {})];
+  const page = print(records, { Alarm: [], Evening: [], Peanuts: [], 'Wi-Fi': [] });
+
+  expect([...page.matchAll(/<h3>(.*?)</g)].map(([, text]) => text)).toEqual(['Evening', 'Peanuts', 'Wi-Fi', 'Alarm']);
+});
+
 test('the emergency sheet is grouped as the Emergency view is', () => {
   const records = [item('allergy', 'Peanuts', {}, { about: 'Ada' }), item('shutoff', 'Water', {})];
   const page = print(records, { Peanuts: [], Water: [] }, { emergency: true });

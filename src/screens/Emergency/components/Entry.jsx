@@ -16,7 +16,7 @@ const Entry = memo(function Entry({ closes, item, opens, person }) {
   useTheme();
   const navigation = useNavigation();
   const { data, id } = item;
-  const caption = [openValue(data, 'utility'), openValue(data, 'relation'), data.about !== person && data.about]
+  const caption = [openValue(data, 'utility'), openValue(data, 'relation'), !person && data.about]
     .filter(Boolean)
     .join(' · ');
 

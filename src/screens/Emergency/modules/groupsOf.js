@@ -9,6 +9,7 @@ const group = (key, title, items, joined) => ({
     opens: !joined || index === 0,
     person: joined && title,
   })),
+  isPerson: Boolean(joined),
   key,
   title,
 });

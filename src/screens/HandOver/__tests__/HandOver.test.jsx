@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { phone, setAppState } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
 import { addAttachment } from '../../../../test/seed';
+import { tap, tapAs } from '../../../../test/taps';
 import { vault } from '../../../store';
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
@@ -34,4 +35,16 @@ test('Emergency prints and shares as a PDF, with a photo and a secret only once 
 
   setAppState('background');
   await waitFor(() => expect(screen.queryByText('0042', { includeHiddenElements: true })).toBeNull());
+});
+
+test('printing from one person’s card leaves everyone else off the sheet', async () => {
+  const allergy = (about, substance) => ({ about, template: 'allergy', title: 'Allergy', values: { substance } });
+  await renderApp({ items: [allergy('Ada', 'Peanuts'), allergy('Bo', 'Latex')] });
+
+  await tap(/^Emergency(?! &)/);
+  await tapAs('radio', 'Bo');
+  await tap('Print or share', 'Print');
+
+  await waitFor(() => expect(phone.printed.at(-1)).toContain('Latex'));
+  expect(phone.printed.at(-1)).not.toContain('Peanuts');
 });

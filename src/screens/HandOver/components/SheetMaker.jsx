@@ -6,7 +6,7 @@ import { Picker } from './Picker';
 import { Preview } from './Preview';
 import { Screen, Spinner } from '../../../components';
 import { today } from '../../../modules/days';
-import { byCategory, emergencyGroups, handOverSheet } from '../../../modules/pages/sheets';
+import { emergencyGroups, handOverGroups, handOverSheet } from '../../../modules/pages/sheets';
 import { TEXT } from '../../../modules/strings';
 import { selectHousehold } from '../../../store';
 import { selectCovered } from '../../../store/lock';
@@ -15,7 +15,7 @@ import { useSelection } from '../modules/useSelection';
 
 const { handOver, pages } = TEXT.transfer;
 
-const SheetMaker = ({ emergency }) => {
+const SheetMaker = ({ emergency, only }) => {
   const covered = useSelector(selectCovered);
   const household = useSelector(selectHousehold);
   const records = useSelector(selectReadable);
@@ -31,10 +31,10 @@ const SheetMaker = ({ emergency }) => {
   }, [covered]);
 
   const groups = useMemo(() => {
-    const offered = records.filter(({ kind }) => kind === 'item' || kind === 'checklist');
+    const offered = records.filter(({ id, kind }) => (only ? only.includes(id) : ['item', 'checklist'].includes(kind)));
 
-    return (emergency ? emergencyGroups : byCategory)(household, offered);
-  }, [emergency, household, records]);
+    return (emergency ? emergencyGroups : handOverGroups)(household, offered);
+  }, [emergency, household, only, records]);
 
   if (!selection) {
     return (
@@ -63,6 +63,6 @@ const SheetMaker = ({ emergency }) => {
   );
 };
 
-SheetMaker.propTypes = { emergency: PropTypes.bool };
+SheetMaker.propTypes = { emergency: PropTypes.bool, only: PropTypes.arrayOf(PropTypes.string) };
 
 export { SheetMaker };
