@@ -16,14 +16,14 @@ const audienceOf = (household, member, { access, readers }) => {
   return roles.length ? `${alone} ${later(roles)}` : alone;
 };
 
-const audienceChange = (household, from, to) => {
+const audienceChange = (household, from, to, amount) => {
   const onlyIn = (one, other) =>
     namesOf(
       household,
       one.readers.filter((id) => !other.readers.includes(id)),
     );
 
-  return TEXT.vault.move.change(onlyIn(to, from), onlyIn(from, to));
+  return TEXT.vault.move.change(onlyIn(to, from), onlyIn(from, to), amount > 1 ? 'them' : 'it');
 };
 
 export { audienceChange, audienceOf };

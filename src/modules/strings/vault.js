@@ -239,12 +239,18 @@ const vault = {
 
   move: {
     action: 'Move',
-    change: (gain, lose) =>
-      [gain.length > 0 && `${list(gain)} will now see it.`, lose.length > 0 && `${list(lose)} will no longer see it.`]
+    change: (gain, lose, what) =>
+      [
+        gain.length > 0 && `${list(gain)} will now see ${what}.`,
+        lose.length > 0 && `${list(lose)} will no longer see ${what}.`,
+      ]
         .filter(Boolean)
-        .join(' ') || 'The same people will see it.',
+        .join(' ') || `The same people will see ${what}.`,
     confirm: (name) => `Move to ${name}?`,
     done: (name) => `Moved to ${name}`,
+    several: 'Move several',
+    severalText: 'Tick the items that belong together in another category.',
+    ticked: (count) => (count ? `Move ${common.count(count, 'item')}` : 'Tick something to move'),
     title: 'Move to another category',
   },
 

@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
-import React from 'react';
+import React, { useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { MoveSeveral } from './components/MoveSeveral';
 import { Empty, ListScreen, Screen } from '../../components';
-import { useAddItem } from '../../components/itemHooks';
+import { useAddItem, useMove } from '../../components/itemHooks';
 import { ItemRow } from '../../components/ItemRow';
 import { Suggestions } from '../../components/Suggestions';
 import { GLYPH } from '../../modules/icons';
@@ -19,6 +20,8 @@ const Category = ({ route }) => {
   const addItem = useAddItem();
   const category = useSelector((state) => selectCategory(state, id));
   const items = useSelector((state) => selectCategoryItems(state, id));
+  const move = useMove(category);
+  const [moving, setMoving] = useState(false);
   const words = TEXT.vault.category;
 
   if (!category)
@@ -28,11 +31,15 @@ const Category = ({ route }) => {
       </Screen>
     );
 
+  if (moving && move) return <MoveSeveral items={items} onBack={() => setMoving(false)} onMove={move} />;
+
   const canEdit = category.level === 'edit';
 
   return (
     <ListScreen
       actions={[
+        move &&
+          items.length > 1 && { glyph: GLYPH.move, label: TEXT.vault.move.several, onPress: () => setMoving(true) },
         canEdit && { glyph: GLYPH.add, label: words.add, solid: true, onPress: () => addItem({ category: id }) },
       ]}
       data={items}

@@ -36,15 +36,14 @@ const Item = ({ route }) => {
     );
 
   const { data } = item;
+  const labels = new Set([templateOf(data.template).name, data.about, TEXT.common.categoryName(category)]);
   const code = wifiCode(data);
   const changed = words.changed(household.names[item.author] ?? TEXT.vault.someone, formatMoment(item.at));
 
   return (
     <Screen
       footer={<ActionTiles actions={actions} />}
-      subtitle={[templateOf(data.template).name, data.about, TEXT.common.categoryName(category)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={[...labels].filter(Boolean).join(' · ')}
       title={titleOf(item)}
     >
       <ConflictNotice record={item} />

@@ -25,6 +25,7 @@ const Destination = ({ chosen, fresh, household, onChange }) => {
       {fresh.some(({ placed }) => placed === 'chosen') && (
         <FormCard>
           <Select
+            hint={words.sortLater}
             label={words.category}
             options={household.categories.filter(isEditable).map((category) => ({
               glyph: GLYPH.category[category.kind],

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
 
 import { useAttempt, useConfirm, useLeaveScreen, useMenu, useToast } from '../../../components';
+import { useMove } from '../../../components/itemHooks';
 import { GLYPH } from '../../../modules/icons';
-import { audienceChange, ITEM_LIMITS, titleOf } from '../../../modules/items';
+import { ITEM_LIMITS, titleOf } from '../../../modules/items';
 import { TEXT } from '../../../modules/strings';
-import { selectHousehold, vault } from '../../../store';
-import { selectEditableCategories } from '../../../store/items';
+import { vault } from '../../../store';
 
 // The tiles at the foot of an item, as far as the member's role allows.
 const useItemActions = (item, category) => {
@@ -16,8 +15,7 @@ const useItemActions = (item, category) => {
   const leave = useLeaveScreen();
   const menu = useMenu();
   const toast = useToast();
-  const household = useSelector(selectHousehold);
-  const targets = useSelector(selectEditableCategories).filter((each) => each.id !== category?.id);
+  const moveItems = useMove(category);
 
   if (!item) return [];
 
@@ -33,26 +31,6 @@ const useItemActions = (item, category) => {
 
     leave('item', { id: copy });
     toast(words.duplicated);
-  };
-
-  const handleMove = async () => {
-    const target = await menu({
-      title: move.title,
-      options: targets.map((value) => ({
-        glyph: GLYPH.category[value.kind],
-        text: TEXT.common.categoryName(value),
-        value,
-      })),
-    });
-    if (!target) return;
-
-    const name = TEXT.common.categoryName(target);
-    const agreed = await confirm({
-      action: move.action,
-      text: audienceChange(household, category, target),
-      title: move.confirm(name),
-    });
-    if (agreed && (await apply({ type: 'move', category: target.id }))) toast(move.done(name));
   };
 
   const handleDelete = async () => {
@@ -76,7 +54,7 @@ const useItemActions = (item, category) => {
   const options = [
     showHistory,
     { caption: words.duplicateText, glyph: GLYPH.duplicate, text: words.duplicate, onPress: handleDuplicate },
-    targets.length > 0 && { glyph: GLYPH.move, text: move.title, onPress: handleMove },
+    moveItems && { glyph: GLYPH.move, text: move.title, onPress: () => moveItems([id]) },
     { danger: true, glyph: GLYPH.trash, text: TEXT.common.delete, onPress: handleDelete },
   ];
 
