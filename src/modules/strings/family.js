@@ -124,6 +124,10 @@ const family = {
       title: `Make ${name} ${role}?`,
     }),
     gone: 'No longer a member',
+    lostPhone: (name) => ({
+      text: `With their recovery phrase, ${name} just signs in on a new one. Without it, or if the phone may be in other hands, remove ${name} here and invite them again. What they added stays.`,
+      title: `If ${name} loses a phone`,
+    }),
     remove: 'Remove from household',
     removing: (name) => ({
       action: common.remove,

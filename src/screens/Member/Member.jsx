@@ -76,6 +76,7 @@ const Member = ({ navigation, route }) => {
       <RoleChoice disabled={busy} value={role} onChange={handleRole} />
       {blocked && isLastAdmin && <Banner {...lastAdmin} error />}
       <Text caption>{words.sees(seen.map(TEXT.common.categoryName))}</Text>
+      {!isSelf && <Banner {...words.lostPhone(name)} glyph={GLYPH.device} />}
       <Rotation />
     </Screen>
   );
