@@ -1,5 +1,6 @@
 import { ITEMS } from './items.js';
 import { addPlans } from './plans.js';
+import { addValvePicture } from './valve.js';
 import { createStandIn } from '../../server/testing/standIn.js';
 import { addMember, createAdmin } from '../../src/vault/testing/index.js';
 import { addItems } from '../../test/seed.js';
@@ -13,7 +14,8 @@ const startSample = async () => {
 
   await addMember(vault, 'adult', { name: 'Sam' });
   await addMember(vault, 'teen', { name: 'Jo' });
-  await addItems(vault, ITEMS);
+  const [waterShutoff] = await addItems(vault, ITEMS);
+  await addValvePicture(vault, waterShutoff);
   await addPlans(vault);
   await vault.syncNow();
 
