@@ -3,7 +3,7 @@ import Database from 'better-sqlite3';
 import { join } from 'node:path';
 
 import { foundIn, readFolder, readStorage, recordTraffic } from './plaintext.js';
-import { expect, expectAccessible, newEmail, screenshot, test } from './support/index.js';
+import { expect, newEmail, test } from './support/index.js';
 
 const CATEGORIES = [
   'Home & Utilities',
@@ -18,11 +18,6 @@ const CATEGORIES = [
 const press = (page, name) => page.getByRole('button', { exact: true, name }).click();
 const field = (page, name) => page.getByRole('textbox', { exact: true, name });
 const heading = (page, name) => page.getByRole('heading', { exact: true, name });
-
-const look = async (page, name) => {
-  await screenshot(page, `account-${name}`);
-  await expectAccessible(page);
-};
 
 const enterCode = async (page, server, email) => {
   await press(page, 'Sign in with email');
@@ -50,7 +45,6 @@ test('acceptance 1: a new user signs in, confirms the phrase and gets seven empt
   const email = newEmail();
   await page.goto('/');
   await expect(page.getByRole('button', { name: 'Sign in with email' })).toBeVisible();
-  await look(page, 'welcome');
 
   await test.step('an unreachable server', async () => {
     await press(page, 'Sign in with email');
@@ -60,7 +54,6 @@ test('acceptance 1: a new user signs in, confirms the phrase and gets seven empt
     await press(page, 'Send code');
     await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
     await expect(field(page, 'Email')).toHaveValue(email);
-    await look(page, 'email');
     await server.start();
     await press(page, 'Send code');
   });
@@ -72,7 +65,6 @@ test('acceptance 1: a new user signs in, confirms the phrase and gets seven empt
     await press(page, 'Sign in');
     await expect(page.getByRole('alert')).toContainText('That code is not right');
     await expect(field(page, 'Six-digit code')).toHaveValue(wrong);
-    await look(page, 'code');
     await field(page, 'Six-digit code').fill(code);
     await press(page, 'Sign in');
   });
@@ -80,31 +72,25 @@ test('acceptance 1: a new user signs in, confirms the phrase and gets seven empt
   await field(page, 'Your name').fill('Alex');
   await press(page, 'Continue');
   await expect(heading(page, 'Hello, Alex')).toBeVisible();
-  await look(page, 'start');
   await page.getByRole('button', { name: 'Create a household' }).click();
   await expect(page.getByRole('switch', { name: 'Keep an encrypted copy on the server' })).toBeChecked();
   await field(page, 'Household name').fill('Maple');
-  await look(page, 'create');
   await press(page, 'Continue');
 
   const words = await readPhrase(page);
   await expect(page.getByText('the data cannot be recovered')).toBeVisible();
-  await look(page, 'phrase');
   await press(page, 'I have written it down');
   await confirmPhrase(page, words.with(10, 'mistaken'));
   await expect(page.getByRole('alert')).toHaveText('This is not word 11 of your phrase.');
   await expect(field(page, 'Word 19')).toHaveValue(words[18]);
-  await look(page, 'confirm');
   await confirmPhrase(page, words);
 
   await expect(heading(page, 'Maple')).toBeVisible();
   for (const name of CATEGORIES) await expect(page.getByRole('button', { name })).toContainText('0 items');
   await expect(page.getByText('0 items')).toHaveCount(7);
-  await screenshot(page, 'account-home');
 
   await press(page, 'Settings');
   await expect(heading(page, 'Settings')).toBeVisible();
-  await look(page, 'settings');
   await page.goBack();
   await expect(heading(page, 'Maple')).toBeVisible();
 });
@@ -179,7 +165,6 @@ test('acceptance 4: an item reaches a second device, and is plaintext nowhere on
     await press(second, 'Open my vault');
     await expect(second.getByRole('alert')).toContainText('Word 7 ');
     await expect(field(second, 'Recovery phrase')).toHaveValue(mistyped);
-    await look(second, 'enter-phrase');
   });
 
   await field(second, 'Recovery phrase').fill(words.join(' '));

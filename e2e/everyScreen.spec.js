@@ -3,6 +3,7 @@ import { basename, join } from 'node:path';
 
 import { hands } from './support/hands.js';
 import { expect, test } from './support/index.js';
+import { controlFaults, overflowFaults } from './tour/faults.js';
 import { inspect } from './tour/inspect.js';
 import * as LEGS from './tour/legs/index.js';
 import { inRoot } from '../scripts/lib/shell.js';
@@ -41,3 +42,15 @@ for (const file of readdirSync(ROUTES).filter((each) => each.endsWith('.js') && 
     expect(namesIn(file).filter((name) => !visited.has(name))).toEqual([]);
   });
 }
+
+test('the tour’s own checks see a small target, a missing role and text that runs off', async ({ page }) => {
+  await page.setContent(`
+    <button style="width: 44px; height: 44px">Good</button>
+    <button style="width: 44px; height: 43px">Small</button>
+    <div tabindex="0">Plain</div>
+    <div dir="auto" style="width: 500px">Wide</div>
+    <div dir="auto" style="width: 20px">Unbreakable</div>`);
+
+  expect(await page.evaluate(controlFaults)).toEqual(['44 by 43: Small', 'No role: Plain']);
+  expect(await page.evaluate(overflowFaults)).toEqual(['Wide', 'Unbreakable']);
+});

@@ -1,5 +1,5 @@
-import { hands, look } from './support/hands.js';
-import { expect, newEmail, screenshot, setOffline, test } from './support/index.js';
+import { hands } from './support/hands.js';
+import { expect, expectAccessible, newEmail, setOffline, test } from './support/index.js';
 
 const ITEMS = [
   { template: 'wifi', title: 'Home Wi-Fi', values: { network: 'Maple', password: 'blue-otter' } },
@@ -27,11 +27,9 @@ test('acceptance 2, acceptance 11: a second account joins by link and is approve
   await adminPage.getByRole('radio', { name: 'Adult' }).click();
   await expect(adminPage.getByRole('alert')).toContainText('Make someone else an admin first');
   await expect(adminPage.getByRole('radio', { name: 'Admin' })).toBeChecked();
-  await look(adminPage, 'family-last-admin');
 
   await admin.tap('Back', 'Invite someone');
   await admin.seesHeading('Invite code');
-  await look(adminPage, 'family-invite');
   await admin.tap('Copy link');
   const link = await admin.clipboard();
   expect(link).toMatch(new RegExp(`^${server.url}/join#\\w{8}$`));
@@ -42,7 +40,6 @@ test('acceptance 2, acceptance 11: a second account joins by link and is approve
   await page.goto(link);
   await expect(joiner.box('Invite code')).toHaveValue(link.slice(-8));
   expect(page.url()).toBe(`${server.url}/`);
-  await look(page, 'family-join-link');
 
   await joiner.tap('Sign in to join');
   await joiner.box('Email').fill(email);
@@ -56,14 +53,12 @@ test('acceptance 2, acceptance 11: a second account joins by link and is approve
   await setOffline(page);
   await joiner.tap('Join');
   await joiner.sees('Connect to join a household.');
-  await screenshot(page, 'family-join-offline');
   await setOffline(page, false);
   await joiner.tap('Join');
   const words = await wordsOn(page);
-  await look(page, 'family-join-words');
+  await expectAccessible(page);
 
   await expect(admin.button(/^Robin.*Pending/)).toBeVisible();
-  await look(adminPage, 'family-members');
   await admin.tap(/^Robin/);
   expect(await wordsOn(adminPage)).toEqual(words);
   await expect(admin.button('The words match: approve')).toBeDisabled();
@@ -71,7 +66,6 @@ test('acceptance 2, acceptance 11: a second account joins by link and is approve
   await joiner.tap('The words match');
   await joiner.seesHeading('Waiting for approval');
   await expect(admin.button('The words match: approve')).toBeEnabled();
-  await look(adminPage, 'family-approve');
   await admin.tap('The words match: approve');
 
   await joiner.seesHeading('Maple Street');
@@ -101,7 +95,6 @@ test('acceptance 3: a teen never finds a category set to none, and loses the hou
 
   await admin.tap('Settings', 'Role Access', 'Financial & Legal, Teen: None', /^View/);
   await expect(admin.button('Financial & Legal, Teen: View')).toBeVisible();
-  await look(adminPage, 'family-role-access');
   await admin.tap('Save');
   await teen.tap(/^Financial & Legal/);
   await expect(teen.button(/^Deposit box/)).toBeVisible();
@@ -115,19 +108,15 @@ test('acceptance 3: a teen never finds a category set to none, and loses the hou
 
   await admin.tap('Back', 'Signed-in devices');
   await admin.sees('This device');
-  await look(adminPage, 'family-devices');
   await admin.tap('Back', 'Delete account');
   await admin.sees('You are the only admin');
-  await look(adminPage, 'family-delete');
   await admin.tap('Back');
-  await screenshot(adminPage, 'family-settings');
 
   await admin.tap(/^Members/, /^Jamie/, 'Remove from household', 'Remove');
   await admin.seesHeading('Secrets to change');
   await expect(admin.button(/^Home Wi-Fi/)).toBeVisible();
   await expect(admin.button(/^Deposit box/)).toHaveCount(0);
-  await look(adminPage, 'family-exposed');
 
   await teen.sees('You are no longer in “Maple Street”');
-  await look(page, 'family-removed');
+  await expectAccessible(page);
 });

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, screenshot, test } from './support/index.js';
+import { expect, test } from './support/index.js';
 
 const ITEM = {
   pinned: true,
@@ -17,7 +17,6 @@ const tryPin = async (page, pin) => {
 const choosePin = async (page, pin) => {
   await page.getByLabel('New PIN').fill(pin);
   await page.getByLabel('Repeat the PIN').fill(pin);
-  await screenshot(page, 'lock-new-pin');
   await press(page, 'Save PIN');
 };
 
@@ -40,15 +39,12 @@ test('V7: a PIN locks an idle tab and every start, slows guesses down, and gives
     await expect(page.getByText('wolfsbane-42')).toBeVisible();
     await press(page, 'More');
     await expect(page.getByRole('dialog')).toBeVisible();
-    await screenshot(page, 'lock-menu');
 
     await page.clock.setSystemTime(Date.now() + 5 * 60_000);
     await page.keyboard.press('Shift');
     await expect(locked).toBeVisible();
     const everything = `${await page.locator('body').innerText()} ${await page.locator('body').ariaSnapshot()}`;
     expect(everything).not.toMatch(/Attic|Orchard|wolfsbane|Maple|Duplicate/);
-    await screenshot(page, 'lock');
-    await expectAccessible(page);
 
     await tryPin(page, '4071');
     await expect(page.getByRole('dialog')).toBeVisible();
@@ -76,7 +72,6 @@ test('V7: a PIN locks an idle tab and every start, slows guesses down, and gives
 
   await press(page, 'Settings');
   await expect(page.getByRole('radio', { name: '5 min', exact: true })).toBeChecked();
-  await screenshot(page, 'lock-settings');
   await page.getByRole('button', { name: /^Recovery phrase/ }).click();
   await press(page, 'Show phrase');
   await expect(page.getByTestId('phrase-word')).toHaveCount(0);

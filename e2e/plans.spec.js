@@ -1,4 +1,4 @@
-import { addRecords, expect, expectAccessible, screenshot, setOffline, synced, test } from './support/index.js';
+import { addRecords, expect, setOffline, synced, test } from './support/index.js';
 import { tickChange } from '../src/modules/checklists.js';
 import { shiftDay, today } from '../src/modules/days.js';
 import { markPaid } from '../src/modules/payments.js';
@@ -18,11 +18,6 @@ const choose = async (page, label, option) => {
   await button(page, option).click();
 };
 
-const inspect = async (page, name) => {
-  await expectAccessible(page);
-  await screenshot(page, `plans-${name}`);
-};
-
 const liveRecords = (vault, kind) =>
   Object.values(vault.getRecords()).filter((record) => record.kind === kind && record.state === 'live');
 
@@ -40,7 +35,6 @@ test('acceptance 7, acceptance 8: a payment keeps its day, is paid once, and is 
 
   await expect(text(page, 'A payment is due')).toBeVisible();
   await expect(text(page, 'City water: Due tomorrow')).toBeVisible();
-  await screenshot(page, 'plans-home');
   await button(page, 'See payments').click();
 
   await button(page, 'New payment').click();
@@ -48,11 +42,9 @@ test('acceptance 7, acceptance 8: a payment keeps its day, is paid once, and is 
   await choose(page, 'Kind', 'Mortgage');
   await button(page, 'Save').click();
   await expect(page.getByText('no thousands separator')).toBeVisible();
-  await inspect(page, 'payment-form');
   await fill(page, { Amount: '1432,1' });
   await button(page, 'Save').click();
   await expect(button(page, /Home loan.*\$1,432\.10/)).toBeVisible();
-  await inspect(page, 'payments');
 
   await openTab(page, 'Home');
   await expect(button(page, /City water|Car insurance|Home loan|Music/)).toHaveText([
@@ -69,7 +61,6 @@ test('acceptance 7, acceptance 8: a payment keeps its day, is paid once, and is 
   await synced(admin.vault);
   await button(page, 'Mark paid').click();
   await expect(text(page, 'Feb 28, 2099')).toBeVisible();
-  await inspect(page, 'payment');
   await setOffline(page, false);
 
   // The edit is sent after the second "Mark paid", so once it arrives both have been counted.
@@ -100,7 +91,6 @@ test('acceptance 9, D4: a flight outside the trip is refused, and times stay as 
   const page = await openPhone(admin, { timezoneId: 'Asia/Tokyo' });
 
   await openTab(page, 'Trips');
-  await screenshot(page, 'plans-trips-empty');
   await button(page, 'New trip').first().click();
   await fill(page, { Title: 'Lisbon', 'Start date': '2027-06-05', 'End date': '2027-06-04' });
   await button(page, 'Save').click();
@@ -118,7 +108,6 @@ test('acceptance 9, D4: a flight outside the trip is refused, and times stay as 
   });
   await button(page, 'Save').click();
   await expect(text(page, 'This is outside the trip. Choose a day from Jun 4, 2027 to Jun 9, 2027.')).toBeVisible();
-  await inspect(page, 'itinerary-form');
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(text(page, 'Nothing planned yet')).toBeVisible();
@@ -141,7 +130,6 @@ test('acceptance 9, D4: a flight outside the trip is refused, and times stay as 
   await page.keyboard.press('Enter');
   await expect(field(page, 'Entry 2')).toBeFocused();
   await page.keyboard.type('Sun cream');
-  await inspect(page, 'checklist-form');
   await button(page, 'Save').click();
   await expect(button(page, /Packing for Lisbon.*0\/2/)).toBeVisible();
 
@@ -150,7 +138,6 @@ test('acceptance 9, D4: a flight outside the trip is refused, and times stay as 
   await choose(page, 'Category', 'Family Procedures');
   await button(page, 'Save').click();
   await expect(text(page, '1 entry is outside the trip’s dates')).toBeVisible();
-  await inspect(page, 'trip');
 
   const abroad = await openPhone(admin, { timezoneId: 'America/Los_Angeles' });
   await openTab(abroad, 'Trips');
@@ -192,7 +179,6 @@ test('acceptance 12: a teen ticks beside an adult without a conflict, and Reset 
   await synced(admin.vault);
   await setOffline(page, false);
   await expect(text(page, '5/10')).toBeVisible();
-  await inspect(page, 'checklist');
 
   await button(page, 'Reset all').click();
   await expect(text(page, '0/10')).toBeVisible();
@@ -214,13 +200,11 @@ test('acceptance 10: the 101st item opens the Paywall and is added after a purch
   await page.getByText('Copy “Bedtime”').click();
   await button(page, 'Save').click();
   await expect(button(page, /Bedtime/)).toHaveText([/Bedtime.*1\/2/, /Copy of Bedtime.*0\/2/]);
-  await inspect(page, 'checklists');
 
   await openTab(page, 'Home');
   await button(page, 'Add item').click();
   await expect(text(page, 'The Free plan holds 100 items.')).toBeVisible();
   await expect(text(page, 'This server is in test mode. No money is charged.')).toBeVisible();
-  await inspect(page, 'paywall');
   await button(page, 'Subscribe for $2.99 a month').click();
 
   await button(page, /^Note/).click();

@@ -1,5 +1,5 @@
-import { hands, look } from './support/hands.js';
-import { categoryId, expect, screenshot, setOffline, test } from './support/index.js';
+import { hands } from './support/hands.js';
+import { categoryId, expect, setOffline, test } from './support/index.js';
 
 const WIFI = { pinned: true, template: 'wifi', title: 'Home Wi-Fi', values: { network: 'Maple', password: 'first' } };
 
@@ -28,10 +28,8 @@ test('acceptance 5, acceptance 6: offline edits reach a second member, and two t
   await first.seesHeading('Cabin Wi-Fi');
   await first.tap('Back');
   await expect(first.button('Sync: Offline · 1 change waiting')).toBeVisible();
-  await screenshot(pages[0], 'sync-home');
   await first.tap(/^Sync: /);
   await first.sees('Cabin Wi-Fi');
-  await look(pages[0], 'sync-offline');
   await first.tap('Back');
 
   await second.tap(/^Home & Utilities/);
@@ -49,7 +47,6 @@ test('acceptance 5, acceptance 6: offline edits reach a second member, and two t
   await first.search('home wi');
   await expect(first.button(/^Home Wi-Fi/)).toHaveCount(2);
   await first.tap(/^Home Wi-Fi \(conflict copy\)/);
-  await screenshot(pages[0], 'sync-notice');
   await first.tap('Review');
   await expect(first.button('2 left to choose')).toBeDisabled();
   await expect(pages[0].getByText(/from-(alex|robin)/)).toHaveCount(0);
@@ -58,7 +55,6 @@ test('acceptance 5, acceptance 6: offline edits reach a second member, and two t
   await first.sees('from-robin');
   await pages[0].getByRole('radio', { name: 'Network name: Current' }).click();
   await pages[0].getByRole('radio', { name: 'Password: Conflict copy' }).click();
-  await look(pages[0], 'sync-conflict');
   await first.tap('Save merged version');
   await first.seesHeading('Home Wi-Fi');
 
@@ -75,14 +71,11 @@ test('acceptance 5, acceptance 6: offline edits reach a second member, and two t
   await setOffline(pages[1], false);
   await second.tap('Sync: Needs attention');
   await second.seesHeading('Not synced');
-  await look(pages[1], 'sync-attention');
   await second.tap(/^Home Wi-Fi/);
   await second.sees('Maple 6E');
-  await look(pages[1], 'sync-refused');
 
   await second.tap('Back', 'Back', 'Settings', 'Sign out');
   await second.sees('1 change that did not reach the server');
-  await look(pages[1], 'sync-sign-out');
   await second.tap('Back', /^Sync status/, /^Home Wi-Fi/, 'Save to another category', /^Family Procedures/);
   await second.sees('Up to date');
   await first.tap('Back');

@@ -3,16 +3,11 @@ import { strFromU8, unzipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { addAttachment, expect, expectAccessible, screenshot, setOffline, synced, test } from './support/index.js';
+import { addAttachment, expect, expectAccessible, setOffline, synced, test } from './support/index.js';
 import { ITEMS } from '../scripts/demo/items.js';
 import { addPlans } from '../scripts/demo/plans.js';
 
 const button = (page, name) => page.getByRole('button', { name });
-
-const look = async (page, name) => {
-  await expectAccessible(page);
-  await screenshot(page, `transfer-${name}`);
-};
 
 const pick = async (page, name, buffer) => {
   const chooser = page.waitForEvent('filechooser');
@@ -61,7 +56,6 @@ test('a backup restores every item and file in a fresh profile, with the server 
   await button(old, /^Back up/).click();
   const backup = await save(old);
   await expect(old.getByText('Backup made')).toBeVisible();
-  await look(old, 'backup');
 
   const page = await openPhone();
   await setOffline(page);
@@ -72,7 +66,7 @@ test('a backup restores every item and file in a fresh profile, with the server 
   await page.getByLabel('Recovery phrase').fill(alex.phrase.join(' '));
   await button(page, /^Restore$/).click();
   await expect(page.getByRole('alert')).toContainText('incomplete or has been altered');
-  await look(page, 'restore');
+  await expectAccessible(page);
 
   await pick(page, 'household.hkovault', backup);
   await button(page, /^Restore$/).click();
@@ -82,7 +76,6 @@ test('a backup restores every item and file in a fresh profile, with the server 
   await button(page, 'Settings').click();
   await button(page, /^Readable export/).click();
   await expect(page.getByText('This file is not encrypted')).toBeVisible();
-  await look(page, 'export');
   const zip = unzipSync(await save(page));
   const { records } = JSON.parse(strFromU8(zip['household.json']));
   const byId = (list) => Object.fromEntries(list.map(({ category, data, id }) => [id, { category, data }]));
@@ -106,7 +99,6 @@ test('I3: a spreadsheet is previewed, corrected, imported once and undone, offli
 
   await pick(page, 'policy.pdf', '%PDF-1.7');
   await expect(page.getByRole('alert')).toContainText('This is a PDF');
-  await look(page, 'import-start');
 
   await pick(page, 'codes.csv', sheet);
   await expect(
@@ -114,11 +106,9 @@ test('I3: a spreadsheet is previewed, corrected, imported once and undone, offli
   ).toBeVisible();
   await expect(page.getByText('Row 4')).toBeVisible();
   await expect(page.getByText('0042')).toHaveCount(0);
-  await look(page, 'import-preview');
   await button(page, 'Correct the columns').click();
   await page.getByRole('checkbox', { name: 'Shelf' }).click();
   await expect(page.getByText('Shelf: Top')).toBeVisible();
-  await look(page, 'import-columns');
   await button(page, 'Import 2 entries').click();
   await expect(page.getByText('Imported 2 entries')).toBeVisible();
 
@@ -154,10 +144,8 @@ test('V3: the sheet prints text as typed, and only the secrets that were ticked,
 
   await button(page, /^Hand over/).click();
   for (const name of ['Alarm', 'Home Wi-Fi', /Print the secret “Password”/, /QR code/]) await tick(name);
-  await look(page, 'pick');
   await button(page, 'Preview 2 selected').click();
   await expect(page.getByText(typed)).toBeVisible();
-  await look(page, 'preview');
   const html = await print(page);
 
   await page.reload();

@@ -1,7 +1,5 @@
 import { expect } from '@playwright/test';
 
-import { expectAccessible, screenshot } from './page.js';
-
 // What a person does with a page, by the names that they see.
 const hands = (page) => {
   const button = (name) => page.getByRole('button', { exact: true, name });
@@ -20,9 +18,4 @@ const hands = (page) => {
   };
 };
 
-const look = async (page, name) => {
-  await expectAccessible(page);
-  await screenshot(page, name);
-};
-
-export { hands, look };
+export { hands };

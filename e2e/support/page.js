@@ -11,14 +11,18 @@ const setOffline = async (page, offline = true) => {
   await page.context().setOffline(offline);
 };
 
-const expectAccessible = async (page) => {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const faults = violations
+// What axe finds serious or critical, by all of its rules or by one.
+const axeFaults = async (page, rule) => {
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const { violations } = await (rule ? axe.withRules(rule) : axe).analyze();
+
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-
-  expect(faults).toEqual([]);
 };
+
+// For a state that the tour of every screen does not reach.
+const expectAccessible = async (page) => expect(await axeFaults(page)).toEqual([]);
 
 // Does nothing unless SCREENSHOTS names a folder, so that tests can mark the screens that are worth a look.
 const screenshot = async (page, name) => {
@@ -33,4 +37,4 @@ const screenshot = async (page, name) => {
   }
 };
 
-export { expectAccessible, installed, screenshot, setOffline };
+export { axeFaults, expectAccessible, installed, screenshot, setOffline };

@@ -1,7 +1,7 @@
 import { ITEMS, NAMES } from '../household.js';
 
 const vault = async ({ open, seed }) => {
-  const { box, search, tap, visit } = await open(await seed({ ...NAMES, items: ITEMS }));
+  const { box, search, seesHeading, tap, visit } = await open(await seed({ ...NAMES, items: ITEMS }));
 
   await visit('home', 'Pinned');
   await search('wa');
@@ -41,7 +41,9 @@ const vault = async ({ open, seed }) => {
   await visit('dialog-version', 'Restore this version');
   await tap('Close', 'Back', 'More', 'Delete');
   await visit('dialog-delete', 'Cancel');
-  await tap('Delete', 'Back', 'Settings', /^Trash/);
+  await tap('Delete');
+  await seesHeading('Home & Utilities');
+  await tap('Back', 'Settings', /^Trash/);
   await visit('trash', 'Home Wi-Fi');
   await tap('Back', /^Categories/);
   await visit('categories', 'Mortgage');

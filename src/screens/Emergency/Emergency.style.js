@@ -6,7 +6,7 @@ const style = StyleSheet.create({
   filters: { paddingHorizontal: '$spaceM' },
   follows: { borderColor: '$colorBase', borderTopWidth: '$spaceXXS' },
   opens: { borderTopLeftRadius: '$borderRadius', borderTopRightRadius: '$borderRadius', marginTop: '$spaceS' },
-  strip: { marginBottom: '-1 * $spaceM', marginHorizontal: '-1 * $spaceM', marginTop: '-1 * $spaceS' },
+  strip: { marginBottom: '-1 * $spaceS', marginHorizontal: '-1 * $spaceM', marginTop: '-1 * $spaceS' },
 });
 
 export { style };
