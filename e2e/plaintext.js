@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -91,10 +93,19 @@ const dumpStorage = async () => {
   const reader = new FileReader();
   reader.readAsDataURL(new Blob(blobs));
 
-  return new Promise((resolve) => (reader.onload = () => resolve(reader.result.split(',')[1])));
+  return new Promise((resolve, reject) => {
+    reader.onload = () => resolve(reader.result.split(',')[1]);
+    reader.onerror = () => reject(reader.error);
+  });
 };
 
 // Cookies, web storage, IndexedDB, the origin's private files (where SQLite is) and the cache.
-const readStorage = async (page) => [Buffer.from(await page.evaluate(dumpStorage), 'base64')];
+// A file that the app writes meanwhile cannot be read, so the dump is tried again.
+const readStorage = async (page) => {
+  let dump;
+  await expect(async () => (dump = await page.evaluate(dumpStorage))).toPass({ timeout: 60_000 });
+
+  return [Buffer.from(dump, 'base64')];
+};
 
 export { foundIn, readFolder, readStorage, recordTraffic };

@@ -148,6 +148,14 @@ test('V3: the sheet prints text as typed, and only the secrets that were ticked,
   await expect(page.getByText(typed)).toBeVisible();
   const html = await print(page);
 
+  // Opening the screen again reads the ticks back, which shows that they are stored before the reload.
+  await button(page, /^Back$/).click();
+  await expect(async () => {
+    await button(page, /^Back$/).click();
+    await button(page, /^Hand over/).click();
+    await expect(page.getByRole('checkbox', { name: /QR code/ })).toBeChecked();
+  }).toPass();
+
   await page.reload();
   await button(page, /^Hand over/).click();
   await button(page, 'Preview 2 selected').click();

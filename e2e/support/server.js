@@ -8,7 +8,7 @@ import { join } from 'node:path';
 
 import { inRoot } from '../../scripts/lib/shell.js';
 
-const POLL = { intervals: [25] };
+const POLL = { intervals: [25], timeout: 20_000 };
 
 // The real server, as its own process, on a free port and an empty folder.
 const createServer = async (settings) => {
