@@ -1,26 +1,21 @@
 import PropTypes from 'prop-types';
-import React, { useContext, useEffect, useRef } from 'react';
+import React, { useContext } from 'react';
 
 import { style } from './FieldRow.style';
 import { useTheme } from '../../theme';
 import { FormCard, InsideFormCard } from '../FormCard';
-import { RevealContext } from '../Scroller';
+import { useInSight } from '../Scroller';
 import { Text } from '../Text';
 import { View } from '../View';
 
 const FieldRow = ({ bare, children, error, focused, hint, label, noteId, right }) => {
   useTheme();
   const inside = useContext(InsideFormCard);
-  const reveal = useContext(RevealContext);
-  const ref = useRef();
   const invalid = Boolean(error);
-
-  useEffect(() => {
-    if (invalid) reveal?.(ref.current);
-  }, [invalid, reveal]);
+  const inSight = useInSight({ focused, invalid });
 
   const row = (
-    <View collapsable={false} ref={ref} style={style.row}>
+    <View {...inSight} style={style.row}>
       {focused && <View style={style.focus} />}
       {label ? (
         <Text bold caption error={invalid} muted={!focused}>

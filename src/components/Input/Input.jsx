@@ -16,12 +16,15 @@ const EXACT = {
   spellCheck: false,
 };
 
-// These keyboards have no smart punctuation and learn no words. Android's has no line breaks either.
-const exactKeyboard = (multiline) =>
-  Platform.select({ android: multiline ? 'default' : 'visible-password', ios: 'ascii-capable' });
+// These keyboards have no smart punctuation and learn no words. Android's has no line breaks either, and can show
+// what should be hidden.
+const exactKeyboard = ({ multiline, secureTextEntry }) =>
+  Platform.select({ android: multiline || secureTextEntry ? 'default' : 'visible-password', ios: 'ascii-capable' });
 
 const Input = ({ exact, label, mono, onChange, onSubmit, ...others }) => {
   const { dark } = useTheme();
+  // Otherwise the keyboard would drop and rise again between two fields.
+  const movesOn = (others.enterKeyHint ?? others.returnKeyType) === 'next' && onSubmit;
 
   return (
     <TextInput
@@ -30,7 +33,8 @@ const Input = ({ exact, label, mono, onChange, onSubmit, ...others }) => {
       autoComplete="off"
       keyboardAppearance={dark ? 'dark' : 'light'}
       placeholderTextColor={StyleSheet.value('$colorPlaceholder')}
-      {...(exact && { ...EXACT, keyboardType: exactKeyboard(others.multiline) })}
+      submitBehavior={movesOn ? 'submit' : undefined}
+      {...(exact && { ...EXACT, keyboardType: exactKeyboard(others) })}
       {...others}
       onChangeText={onChange}
       onSubmitEditing={onSubmit && (() => onSubmit())}

@@ -17,7 +17,8 @@ const style = StyleSheet.create({
   multiline: {
     minHeight: '$fontSizeBody * 5.5',
     textAlignVertical: 'top',
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
+    // On a phone a long text scrolls inside its field, which then fits above the keyboard with its cursor.
+    ...Platform.select({ default: { maxHeight: 190 }, web: { fieldSizing: 'content' } }),
   },
 });
 

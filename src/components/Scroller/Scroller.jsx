@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
-import React, { createContext, useCallback, useRef } from 'react';
+import React, { createContext, useMemo, useRef } from 'react';
 import { Platform, ScrollView } from 'react-native';
 
-const RevealContext = createContext();
+const SightContext = createContext({});
 
 const frameOf = (view) =>
   new Promise((resolve) => view.measureInWindow((x, y, width, height) => resolve({ bottom: y + height, top: y })));
@@ -11,12 +11,13 @@ const frameOf = (view) =>
 const Scroller = ({ children, inset = 0, scrollRef, ...others }) => {
   const ownRef = useRef();
   const ref = scrollRef ?? ownRef;
+  const followed = useRef();
   const offset = useRef(0);
   const revealing = useRef(false);
 
-  // Rows ask from top to bottom, so of several new errors the first is the one that is shown.
-  const reveal = useCallback(
-    async (row) => {
+  const rows = useMemo(() => {
+    // Rows ask from top to bottom, so of several new errors the first is the one that is shown.
+    const reveal = async (row) => {
       const view = ref.current?.getNativeScrollRef();
       if (revealing.current || !view) return;
 
@@ -28,9 +29,21 @@ const Scroller = ({ children, inset = 0, scrollRef, ...others }) => {
       const above = Math.min(0, target.top - sight.top - inset);
       const distance = below > 0 ? below : above;
       if (distance) ref.current?.scrollTo({ y: offset.current + distance });
-    },
-    [inset, ref],
-  );
+    };
+
+    const follow = (row) => {
+      followed.current = row;
+      reveal(row);
+
+      return () => {
+        if (followed.current === row) followed.current = undefined;
+      };
+    };
+
+    return { follow, reveal };
+  }, [inset, ref]);
+
+  const handleLayout = () => followed.current && rows.reveal(followed.current);
 
   const handleScroll = ({ nativeEvent }) => {
     offset.current = nativeEvent.contentOffset.y;
@@ -43,13 +56,14 @@ const Scroller = ({ children, inset = 0, scrollRef, ...others }) => {
       tabIndex={Platform.select({ web: 0 })}
       {...others}
       ref={ref}
+      onLayout={handleLayout}
       onScroll={handleScroll}
     >
-      <RevealContext value={reveal}>{children}</RevealContext>
+      <SightContext value={rows}>{children}</SightContext>
     </ScrollView>
   );
 };
 
 Scroller.propTypes = { children: PropTypes.node, inset: PropTypes.number, scrollRef: PropTypes.object };
 
-export { RevealContext, Scroller };
+export { Scroller, SightContext };

@@ -1,1 +1,2 @@
 export * from './Scroller';
+export * from './useInSight';

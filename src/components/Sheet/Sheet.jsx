@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import React, { useContext, useEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Platform, Pressable } from 'react-native';
+import { Animated, Platform, Pressable } from 'react-native';
 import StyleSheet from 'react-native-extended-stylesheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { useSheetKeys } from './useSheetKeys';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { useTheme } from '../../theme';
+import { ClearView } from '../ClearView';
 import { IconButton } from '../IconButton';
 import { Scroller } from '../Scroller';
 import { Text } from '../Text';
@@ -47,7 +48,7 @@ const Sheet = ({ children, footer, title, onClose }) => {
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[style.veil, wide && style.centred]}>
+    <ClearView style={[style.veil, wide && style.centred]}>
       <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={handleClose} style={style.outside} />
       <Animated.View
         {...keys}
@@ -73,7 +74,7 @@ const Sheet = ({ children, footer, title, onClose }) => {
         </Scroller>
         {footer ? <View style={style.footer}>{footer}</View> : null}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </ClearView>
   );
 };
 

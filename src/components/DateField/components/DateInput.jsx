@@ -1,17 +1,17 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 import PropTypes from 'prop-types';
-import React, { useState } from 'react';
+import React from 'react';
 import { Keyboard, Platform } from 'react-native';
 
+import { DateSheet } from './DateSheet';
 import { formatDay, formatTime, isDay, isDayTime, toDay, toDayTime } from '../../../modules/days';
 import { GLYPH } from '../../../modules/icons';
-import { useTheme } from '../../../theme';
+import { useDialog } from '../../hooks/useDialog';
 import { Picked } from '../../Picked';
 
 const DateInput = ({ label, time, value, onChange }) => {
-  const { dark } = useTheme();
-  const [open, setOpen] = useState(false);
+  const dialog = useDialog();
 
   const valid = time ? isDayTime(value) : isDay(value);
   const date = valid ? parseISO(value) : new Date();
@@ -25,30 +25,16 @@ const DateInput = ({ label, time, value, onChange }) => {
       ? DateTimePickerAndroid.open({ mode: 'time', value: day, onValueChange: handleChange })
       : handleChange(event, day);
 
-  const handlePress = () => {
+  const handlePress = async () => {
     Keyboard.dismiss();
     if (Platform.OS === 'android')
       return DateTimePickerAndroid.open({ mode: 'date', value: date, onValueChange: handleDay });
 
-    // The calendar opens on today, and reports no change when today is tapped.
-    if (!open && !value) handleChange(undefined, date);
-    setOpen(!open);
+    const picked = await dialog(DateSheet, { date, label, time });
+    if (picked) handleChange(undefined, picked);
   };
 
-  return (
-    <>
-      <Picked glyph={GLYPH.calendar} label={label} text={text} onPress={handlePress} />
-      {open && (
-        <DateTimePicker
-          display="inline"
-          mode={time ? 'datetime' : 'date'}
-          themeVariant={dark ? 'dark' : 'light'}
-          value={date}
-          onValueChange={handleChange}
-        />
-      )}
-    </>
-  );
+  return <Picked glyph={GLYPH.calendar} label={label} text={text} onPress={handlePress} />;
 };
 
 DateInput.propTypes = {

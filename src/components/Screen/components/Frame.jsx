@@ -1,13 +1,13 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import React, { useContext } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import StyleSheet from 'react-native-extended-stylesheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header } from './Header';
 import { StepBack } from './StepBack';
 import { useTheme } from '../../../theme';
+import { ClearView } from '../../ClearView';
 import { Text } from '../../Text';
 import { View } from '../../View';
 import { style } from '../Screen.style';
@@ -38,7 +38,7 @@ const Frame = ({ actions, back, children, footer, headerTitle, subtitle, title, 
     ) : null;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={style.screen}>
+    <ClearView style={style.screen}>
       {route && onBack && <StepBack onBack={onBack} />}
       <Header
         actions={actions}
@@ -48,7 +48,7 @@ const Frame = ({ actions, back, children, footer, headerTitle, subtitle, title, 
       />
       {children(heading, [style.column, style.content, top, !footer && bottom], top.paddingTop)}
       {footer ? <View style={[style.column, style.footer, bottom]}>{footer}</View> : null}
-    </KeyboardAvoidingView>
+    </ClearView>
   );
 };
 

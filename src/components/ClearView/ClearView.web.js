@@ -1,0 +1,2 @@
+// A browser moves the page for its keyboard.
+export { View as ClearView } from '../View';

@@ -1,0 +1,68 @@
+import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { phone, setNetwork } from '../../../test/phone';
+import { renderApp } from '../../../test/renderApp';
+import { sees, tap, tapAs, typeIn } from '../../../test/taps';
+import { vault } from '../../store';
+
+const dataOf = (kind) => Object.values(vault.getRecords()).flatMap((each) => (each.kind === kind ? [each.data] : []));
+
+const openTab = (name) => tapAs(Platform.OS === 'ios' ? 'button' : 'tab', name);
+
+const pickDate = async (label, localTime) => {
+  const date = new Date(localTime);
+  if (Platform.OS === 'android') mockAndroidDialogDateChange(date);
+  await tap(new RegExp(`^${label}: `));
+
+  if (Platform.OS === 'ios') {
+    fireEvent(await waitFor(() => screen.UNSAFE_getByProps({ display: 'inline' })), 'valueChange', {}, date);
+    await tap('Done');
+  }
+  await screen.findByRole('button', { name: new RegExp(`^${label}: \\w+ ${date.getDate()}, ${date.getFullYear()}`) });
+};
+
+test('a trip takes its days and times from the system’s pickers, and its packing list is ticked', async () => {
+  await renderApp();
+  await openTab('Trips');
+  await tap('New trip');
+  await typeIn('Title', 'Lisbon');
+  await pickDate('Start date', '2099-06-05T00:00');
+  await pickDate('End date', '2099-06-08T23:59');
+  await tap('Save', /Lisbon/, 'Add to itinerary');
+
+  await typeIn('Title', 'Flight home');
+  await pickDate('Starts', '2099-06-12T00:30');
+  await tap('Save');
+  await sees(/This is outside the trip/);
+  await pickDate('Starts', '2099-06-08T23:45');
+  await tap('Save', 'Add a packing list');
+  expect(dataOf('trip')).toMatchObject([{ endDate: '2099-06-08', startDate: '2099-06-05' }]);
+  expect(dataOf('entry')).toMatchObject([{ startsAt: '2099-06-08T23:45' }]);
+
+  await typeIn('Entry 1', 'Passports');
+  await tap('Save', /^Packing for Lisbon/);
+  await tapAs('checkbox', 'Passports');
+  await sees('1/1');
+});
+
+test('with no signal, an item is added, a spreadsheet in an old encoding is imported, and search finds both', async () => {
+  await renderApp();
+  setNetwork('NONE');
+  await tap('Add item', 'Wi-Fi');
+  await typeIn('Title', 'Attic router');
+  await tap('Save');
+  await screen.findByRole('heading', { name: 'Attic router' });
+
+  const sheet = Buffer.from('Name;Password\r\nCafé router;0042\r\nShed;7\r\n', 'latin1');
+  phone.picks = [{ bytes: new Uint8Array(sheet), name: 'codes.csv' }];
+  await tap('Back', 'Settings', /^Import/, 'Choose a file', 'Import 2 entries');
+  await sees('Imported 2 entries');
+
+  await tap('Back');
+  await openTab('Home');
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'router');
+  await screen.findByRole('button', { name: /^Café router/ });
+  expect(screen.getByRole('button', { name: /^Attic router/ })).toBeOnTheScreen();
+});
