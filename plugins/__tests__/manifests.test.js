@@ -11,21 +11,22 @@ const { manifest } = android.manifest;
 const [application] = manifest.application;
 
 // Gradle merges in each library's own manifest, which introspection does not show.
-const libraryPermissions = Object.keys(JSON.parse(readFileSync(inRoot('package.json'))).devDependencies)
-  .map((name) => inRoot('node_modules', name, 'android/src/main/AndroidManifest.xml'))
+const libraryPermissions = Object.keys(JSON.parse(readFileSync(inRoot('package-lock.json'))).packages)
+  .filter(Boolean)
+  .map((folder) => inRoot(folder, 'android/src/main/AndroidManifest.xml'))
   .filter(existsSync)
   .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*name="([^"]+)"/g)])
   .map(([, name]) => name);
 
+const declared = manifest['uses-permission'].map(({ $ }) => $);
+const blocked = declared.filter((entry) => entry['tools:node'] === 'remove').map((entry) => entry['android:name']);
+
 test('Android asks only for the permissions that the app uses', () => {
-  const declared = manifest['uses-permission'].map(({ $ }) => $);
-  const blocked = declared.filter((entry) => entry['tools:node'] === 'remove').map((entry) => entry['android:name']);
   const asked = new Set([...declared.map((entry) => entry['android:name']), ...libraryPermissions]);
   blocked.forEach((name) => asked.delete(name));
 
   expect([...asked].map((name) => name.split('.').pop()).sort()).toEqual([
     'ACCESS_NETWORK_STATE',
-    'ACCESS_WIFI_STATE',
     'BILLING',
     'CAMERA',
     'DETECT_SCREEN_CAPTURE',
@@ -55,6 +56,24 @@ test('Android makes no backups, and starts no push, analytics or updates', () =>
   expect(config.android.googleServicesFile).toBeUndefined();
 });
 
+test('what Maven libraries would add to the manifest is taken out: push, launcher badges and the install referrer', () => {
+  expect(blocked).toEqual(
+    expect.arrayContaining([
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      'com.sec.android.provider.badge.permission.WRITE',
+    ]),
+  );
+});
+
+test('both systems launch on the app’s own picture, and Android’s reminders carry its mark', () => {
+  const styles = android.styles.resources.style.flatMap(({ item }) => item.map(({ $ }) => $.name));
+
+  expect(styles).toContain('windowSplashScreenAnimatedIcon');
+  expect(JSON.stringify(ios.splashScreenStoryboard)).toContain('SplashScreenLogo');
+  expect(JSON.stringify(application['meta-data'])).toContain('@drawable/notification_icon');
+});
+
 test('iOS has no entitlements, keeps HTTPS on, and says why it asks for each permission', () => {
   const purposes = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
 
@@ -65,6 +84,7 @@ test('iOS has no entitlements, keeps HTTPS on, and says why it asks for each per
     NSCameraUsageDescription: expect.stringContaining('attach a photo'),
     NSFaceIDUsageDescription: expect.stringContaining('unlock your vault'),
     NSLocalNetworkUsageDescription: expect.stringContaining('own server'),
+    NSPhotoLibraryAddUsageDescription: expect.stringContaining('Save Image'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('photos that you choose'),
   });
 });
