@@ -1,5 +1,3 @@
-'use dom';
-
 import PropTypes from 'prop-types';
 import React, { useEffect, useState } from 'react';
 
@@ -24,7 +22,9 @@ const PdfView = (props) => {
   const [page, setPage] = useState(1);
 
   useEffect(() => {
-    const opening = openPdf(first);
+    const worker = first.startWorker?.();
+    worker?.addEventListener('error', () => first.onStatus({ failure: 'unreadable' }));
+    const opening = openPdf(first, worker);
 
     opening
       .then(async ({ promise }) => {
@@ -35,7 +35,10 @@ const PdfView = (props) => {
       })
       .catch((error) => first.onStatus({ failure: error.name === 'PasswordException' ? 'password' : 'unreadable' }));
 
-    return () => void opening.then((task) => task.destroy()).catch(() => {});
+    return () => {
+      opening.then((task) => task.destroy()).catch(() => {});
+      worker?.terminate();
+    };
   }, [first]);
 
   useEffect(() => {
@@ -58,9 +61,10 @@ PdfView.propTypes = {
   fileUrl: PropTypes.func.isRequired,
   name: PropTypes.string.isRequired,
   password: PropTypes.string,
+  startWorker: PropTypes.func,
   zoom: PropTypes.number.isRequired,
   onStatus: PropTypes.func.isRequired,
   onZoom: PropTypes.func.isRequired,
 };
 
-export default PdfView;
+export { PdfView };

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { loadPdfView } from './loadPdfView';
 import { fileType } from '../../../modules/attachments/fileType';
 import { failure } from '../../../modules/failure';
 import { wipeTemporary } from '../../../services/temporary';
@@ -8,7 +9,7 @@ import { vault } from '../../../store';
 import { selectTransfer } from '../../../store/files';
 
 // pdf.js is large, and a photo should not wait for it.
-const VIEWS = { pdf: () => import('../dom/PdfView'), picture: () => import('../dom/PictureView') };
+const VIEWS = { pdf: loadPdfView, picture: async () => (await import('../dom/PictureView')).default };
 
 // The type comes from the bytes here too, since another device wrote the record.
 const load = async (file) => {
@@ -16,7 +17,7 @@ const load = async (file) => {
   const type = fileType(bytes);
   if (!type) throw failure('unknown');
 
-  return { bytes, Content: (await VIEWS[type.kind]()).default, type };
+  return { bytes, Content: await VIEWS[type.kind](), type };
 };
 
 // Decrypts a file for as long as the caller is mounted. One that was missing opens by itself when it arrives.

@@ -1,0 +1,3 @@
+const loadPdfView = async () => (await import('../dom/PdfInWebView')).default;
+
+export { loadPdfView };
