@@ -148,7 +148,10 @@ test('A1, A2: files attach offline, lose their location, open, and are stored no
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share')]);
   expect(download.suggestedFilename()).toBe('Póliza #2 50%.pdf');
   expect(readFileSync(await download.path())).toEqual(policy);
+  const parsers = () => page.workers().filter((worker) => worker.url().includes('pdfParser'));
+  expect(parsers()).toHaveLength(1);
   await tap(page, 'Back');
+  await expect.poll(parsers).toEqual([]);
 
   await setOffline(page, false);
   await expect(page.getByRole('button', { name: /^Open .*On this device$/ })).toHaveCount(4);

@@ -1,15 +1,14 @@
 import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import { phone, setNetwork } from '../../../test/phone';
 import { renderApp } from '../../../test/renderApp';
 import { sees, tap, tapAs, typeIn } from '../../../test/taps';
-import { vault } from '../../store';
+import { store, vault } from '../../store';
+import { lockApp } from '../../store/lockActions';
 
 const dataOf = (kind) => Object.values(vault.getRecords()).flatMap((each) => (each.kind === kind ? [each.data] : []));
-
-const openTab = (name) => tapAs(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 const pickDate = async (label, localTime) => {
   const date = new Date(localTime);
@@ -25,7 +24,7 @@ const pickDate = async (label, localTime) => {
 
 test('a trip takes its days and times from the system’s pickers, and its packing list is ticked', async () => {
   await renderApp();
-  await openTab('Trips');
+  await tapAs(Platform.OS === 'ios' ? 'button' : 'tab', 'Trips');
   await tap('New trip');
   await typeIn('Title', 'Lisbon');
   await pickDate('Start date', '2099-06-05T00:00');
@@ -60,9 +59,35 @@ test('with no signal, an item is added, a spreadsheet in an old encoding is impo
   await tap('Back', 'Settings', /^Import/, 'Choose a file', 'Import 2 entries');
   await sees('Imported 2 entries');
 
-  await tap('Back');
-  await openTab('Home');
+  await tap('Back', 'Back');
   fireEvent.changeText(await screen.findByRole('searchbox'), 'router');
   await screen.findByRole('button', { name: /^Café router/ });
   expect(screen.getByRole('button', { name: /^Attic router/ })).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android')
+  test('the back button asks before a changed form, closes a sheet, and moves nothing under the lock', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+    const pressBack = () => DeviceEventEmitter.emit('hardwareBackPress');
+    phone.biometrics = 'accepts';
+    await renderApp();
+    await tap('Add item', 'Wi-Fi');
+    await typeIn('Title', 'Attic router');
+
+    pressBack();
+    await screen.findByRole('button', { name: 'Discard' });
+
+    phone.biometrics = 'refuses';
+    store.dispatch(lockApp());
+    await sees(/^Not unlocked/);
+    pressBack();
+    expect(exitApp).toHaveBeenCalledTimes(1);
+
+    phone.biometrics = 'accepts';
+    await tap('Unlock');
+    await screen.findByRole('button', { name: 'Discard' });
+    pressBack();
+    expect(await screen.findByDisplayValue('Attic router')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
