@@ -1,13 +1,13 @@
 import { LIMITS } from '../../../protocol/limits.js';
 import { isAdmin, levelOf, newestKey } from '../../../protocol/roster.js';
-import { BATCH, mapInBatches } from '../async.js';
+import { mapInBatches } from '../async.js';
 import { headOf, newId } from '../context.js';
 import { sealCopy } from '../records/envelope.js';
 import { withHistory } from '../records/history.js';
 import { currentRow, rowIn, tombstone } from '../records/rows.js';
 
-// Re-encrypting goes on behind whatever the user is doing, so it takes short turns.
-const ROTATION_BATCH = 80;
+// Sending goes on behind whatever the user is doing, so it takes short turns.
+const PUSH_BATCH = 80;
 
 // A family's changed copies, and a "moved" row wherever one of them no longer is.
 const rowsFor = (vault, copy) => {
@@ -49,7 +49,7 @@ const waitingOperations = async (vault) => {
   const folds = [];
   for (const [root, fold] of vault.folds) {
     if (fold.ready.length > 0 && vault.status.waits.get(root)?.fold !== fold) folds.push([root, fold]);
-    if (folds.length === BATCH) break;
+    if (folds.length === PUSH_BATCH) break;
   }
 
   const copies = await withHistory(
@@ -87,7 +87,7 @@ const rotationOperations = async (vault) => {
   const rows = isAdmin(head, identity.member) ? [...vault.held.values()].flat().filter(isOld) : [];
   Object.assign(status, { rotating: rows.length, rotationDue: rows.length > 0 });
 
-  const batch = rows.slice(0, ROTATION_BATCH);
+  const batch = rows.slice(0, PUSH_BATCH);
   const copies = await withHistory(
     vault,
     batch.map((row) => (row === currentRow(vault.held.get(row.id)) ? row : { ...row, history: [] })),
