@@ -43,7 +43,9 @@ const account = async ({ open, server }) => {
   await visit('category-empty', 'Nothing here yet');
   await tap('Back', 'Settings');
   await visit('settings', 'Sign out');
-  await tap(/^Recovery phrase/);
+  await tap(/^Trash/);
+  await visit('trash-empty', 'The trash is empty');
+  await tap('Back', /^Recovery phrase/);
   await visit('phrase', 'Your recovery phrase');
   await tap('Set a PIN');
   await page.getByLabel('New PIN').fill('4071');
