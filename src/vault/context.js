@@ -64,6 +64,7 @@ const emptyStatus = () => ({
   candidates: new Map(),
   clockSkew: 0,
   fork: null,
+  gatherProblem: undefined,
   healed: false,
   missingGrants: [],
   // The server says that the account is in another household; `offered` is that one, once the user has been shown it.

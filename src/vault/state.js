@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
 import { transfersOf } from './files/states.js';
-import { reviewOutbox } from './outbox/review.js';
+import { summariseOutbox } from './outbox/summary.js';
 import { planOf } from './plan.js';
 import { householdCategory, intendedHead } from './roster/intents.js';
 import { canSee, CATEGORY_KINDS, levelOf, visibleCategories } from '../../protocol/roster.js';
@@ -57,7 +57,7 @@ const householdOf = ({ identity, meta, names }) => {
 const syncOf = (vault) => {
   const { account, notices, sync } = vault.meta;
   const { clockSkew, pendingMembers, rotating } = vault.status;
-  const { refused, waiting } = reviewOutbox(vault);
+  const { refused, waiting } = summariseOutbox(vault);
   const heard = vault.status.moved ? 'other-household' : vault.status.problem;
   const failure = sync.enabled ? (account.token ? heard : 'signed-out') : null;
   const problem = PASSING.has(failure) ? null : failure;
@@ -89,7 +89,7 @@ const syncOf = (vault) => {
 const stateOf = (vault) => ({
   account: accountOf(vault),
   household: householdOf(vault),
-  joining: vault.meta.joining && { status: vault.meta.joining.status },
+  joining: vault.meta.joining && { problem: vault.status.gatherProblem, status: vault.meta.joining.status },
   plan: planOf(vault),
   removed: vault.meta.removed,
   stage: stageOf(vault),

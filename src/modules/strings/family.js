@@ -29,6 +29,7 @@ const family = {
 
   join: {
     action: 'Join',
+    approved: 'You are approved, but your items cannot come yet',
     bring: 'Bring my items along',
     bringCaption: 'They are added to that household, where other members can see them.',
     cancel: 'Cancel my request',
@@ -53,6 +54,10 @@ const family = {
       action: 'Join without them',
       text: 'Once you are let in, the items in your own vault are erased from this device and from the server.',
       title: 'Leave your items behind?',
+    },
+    stuck: {
+      'disk-full': 'Their files must be downloaded first, and this device is out of space. Free some space.',
+      offline: 'Their files must be downloaded first, and the download failed. Try another network.',
     },
     match: 'The words match',
     member: (household) =>
@@ -213,6 +218,11 @@ const family = {
       title: `You leave “${household}”`,
     }),
     title: 'Delete account',
+    unsent: (files) => ({
+      action: 'Delete anyway',
+      text: 'What is only on this device is erased with it, and the others will not be able to open it.',
+      title: `${count(files, 'file')} could not be sent`,
+    }),
   },
 
   notices: {

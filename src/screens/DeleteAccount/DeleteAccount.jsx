@@ -26,6 +26,9 @@ const DeleteAccount = ({ navigation }) => {
 
   const handleDelete = async () => {
     if (!(await signedIn()) || !(await confirm({ ...deletion.confirm, danger: true })) || !(await unlock())) return;
+
+    const { files } = shared ? await vault.onlyHere() : {};
+    if (files > 0 && !(await confirm({ ...deletion.unsent(files), danger: true }))) return;
     if ((await attempt(() => vault.deleteAccount())).ok) wipeTemporary();
   };
 

@@ -24,6 +24,7 @@ const Join = ({ route }) => {
   const { error, reload } = useFetched(server ? probe : undefined);
 
   const offline = error?.reason === 'offline' && <Banner error glyph={GLYPH.offline} title={join.offline} />;
+  const stuck = joining?.problem && <Banner error text={join.stuck[joining.problem]} title={join.approved} />;
 
   // Whatever the outcome, it may be news about the connection.
   const send = async (command, onError) => {
@@ -51,7 +52,7 @@ const Join = ({ route }) => {
   }
 
   return joining ? (
-    <WordsStep offline={offline} send={send} waiting={joining.status === 'waiting'} />
+    <WordsStep notice={offline || stuck} send={send} waiting={joining.status === 'waiting'} />
   ) : (
     <CodeStep key={route.params?.code} link={route.params} offline={offline} send={send} />
   );

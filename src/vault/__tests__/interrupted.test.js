@@ -54,6 +54,23 @@ describe('an answer that comes late or never', () => {
     expect(titlesOf(adult)).toEqual([]);
   });
 
+  test('does not leave the status at offline once the poll has brought the change', async () => {
+    const admin = closing(await createAdmin(await startServer(), { manual: false }));
+    beforeReply(
+      admin,
+      (call) => /^POST .*\/sync$/.test(call),
+      () => until(admin, ({ sync }) => sync.waiting === 0).then(failure),
+    );
+
+    await addItem(admin, 'Valve');
+    await until(admin, ({ sync }) => sync.status === 'offline');
+    const asked = [];
+    admin.intercept = (url, options, send) => asked.push(url) && send(url, options);
+    await until(admin, ({ sync }) => sync.status === 'synced');
+
+    expect(asked).toContainEqual(expect.stringContaining('wait=0'));
+  });
+
   test('does not make leaving look like a failure', async () => {
     const admin = await createAdmin(await startServer());
     const adult = closing(await addMember(admin, 'adult', { manual: false }));

@@ -36,6 +36,22 @@ describe('an account that moves to another household', () => {
     expect(await rowsLeft()).toBe(0);
   });
 
+  test('says why an approved joiner cannot move yet, and moves once there is room', async () => {
+    const { admin, phone: laptop } = await twoHouseholds();
+    await attach(laptop, await addItem(laptop, 'Deed'), bytesOf(6 * MB));
+    await laptop.syncNow();
+    const phone = await addDevice(laptop, METERED);
+    const { download } = phone.ports.files;
+
+    phone.ports.files.download = () => Promise.reject({ reason: 'disk-full' });
+    await expect(admit(admin, phone)).rejects.toMatchObject({ reason: 'disk-full' });
+    expect(phone.getState().joining).toEqual({ problem: 'disk-full', status: 'waiting' });
+
+    phone.ports.files.download = download;
+    await phone.syncNow();
+    expect(phone.getState()).toMatchObject({ household: { name: 'Maple' }, joining: null });
+  });
+
   test('keeps the old household while a teen cannot send what was brought', async () => {
     const { admin, phone, rowsLeft } = await twoHouseholds();
     await addItem(phone, 'Locker');

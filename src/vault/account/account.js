@@ -46,7 +46,7 @@ const farewell = async (vault) => {
 
 const deleteAccount = async (vault) => {
   if (vault.meta.account.email) {
-    await (headOf(vault) && !isAlone(vault) ? sendEverything : syncText)(vault);
+    await syncText(vault);
     await requestErasure(vault, '/account', await farewell(vault));
   }
   await wipe(vault);

@@ -7,6 +7,7 @@ import { carriesContent } from '../outbox/steps.js';
 import { withHistory } from '../records/history.js';
 import { storedChain } from '../roster/chain.js';
 import { categoryOfKind, intendedHead } from '../roster/intents.js';
+import { publish } from '../state.js';
 import { isConnected, pullAll } from '../sync/rounds.js';
 
 // Steps that bring another household's records into `head`'s. They keep their ids and ancestry, so bringing them
@@ -42,7 +43,13 @@ const gather = async (vault) => {
   const succeeds = (task) =>
     task.then(
       () => true,
-      (error) => (['disk-full', 'offline'].includes(error.reason) ? Promise.reject(error) : false),
+      (error) => {
+        if (!['disk-full', 'offline'].includes(error.reason)) return false;
+
+        vault.status.gatherProblem = error.reason;
+        publish(vault);
+        throw error;
+      },
     );
   const pulled = await succeeds(pullAll(vault));
 

@@ -105,7 +105,8 @@ const leave = async (vault) => {
   const { member } = vault.identity;
 
   await connectIfShared(vault);
-  await sendEverything(vault);
+  // A file that will not go stays on the device, as "Not synced".
+  await sendEverything(vault).catch(() => syncText(vault));
   // The open poll can hear of it first, and dropping the household cuts off this request's own answer.
   await changeRoster(vault, ['PATCH', `/members/${member}`], (draft) => delete draft.members[member]).catch((error) =>
     vault.exclusive(() => unless(() => !headOf(vault))(error)),

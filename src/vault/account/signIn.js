@@ -3,7 +3,7 @@ import { cleanName } from './household.js';
 import { gather, installation } from './install.js';
 import { joiningOf } from './joining.js';
 import { fetchHousehold, prove, proveSuccessor } from './session.js';
-import { headOf, interrupt } from '../context.js';
+import { headOf, interrupt, newId } from '../context.js';
 import { readWrappedKey } from '../identity/deviceKey.js';
 import { deriveIdentity, randomIdentity, writeIdentity } from '../identity/identity.js';
 import { nominate, succeed } from '../identity/succeed.js';
@@ -110,12 +110,14 @@ const startIdentity = async (vault, { name }) => {
   });
 };
 
+// The data may be a copy from another phone's backup, and two phones must share neither a write counter nor a session.
 const unlockWith = (vault, identity) =>
   vault.exclusive(async () => {
     if (!(await loadAs(vault, identity, await readWrappedKey(vault.ports)))) throw new VaultError('wrong-phrase');
 
+    const account = { ...vault.meta.account, phraseConfirmed: true, token: undefined };
+    await commit(vault, { meta: { account, device: newId(vault) } });
     await writeIdentity(vault.ports, 'identity', identity);
-    await commit(vault, { meta: { account: { ...vault.meta.account, phraseConfirmed: true } } });
   });
 
 // Becomes the identity of another phrase, under the same email, and takes up its household.

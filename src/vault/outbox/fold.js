@@ -70,7 +70,8 @@ const fold = (root, queue, held, rules) => {
 
   const take = (step) => {
     if (rootOf(step) !== root) return result.spawned.push(step);
-    if (isIn(held.get(step.id), step)) return;
+    // The row may be in a restore step ahead of this one.
+    if (isIn(held.get(step.id), step) || isIn(shown.get(step.id), step)) return;
 
     const { alsoHere, moved } = follow(step, context.diverted.get(step.id));
     if (moved) take(moved);

@@ -1,35 +1,10 @@
 import { applyNow, familyIds } from './apply.js';
-import { carriesContent } from './steps.js';
+import { carriesContent, contentOf } from './steps.js';
 import { PARENT_KIND } from '../../../protocol/records.js';
 import { newId } from '../context.js';
 import { copyOf } from '../records/view.js';
 import { commit } from '../storage/commit.js';
 import { VaultError } from '../VaultError.js';
-
-// Reasons that pass by themselves. A step held up by one is waiting, not refused.
-const PASSING = new Set(['locked', 'pending']);
-
-const contentOf = (step) => step.copy ?? { ...step.file, data: step.data };
-
-// How many changes are on their way, and those that cannot go. A newer copy that a viewer keeps is neither.
-const reviewOutbox = (vault) => {
-  const refused = new Map();
-  let waiting = 0;
-
-  vault.folds.forEach(({ blocked, ready }) => {
-    waiting += ready.length;
-    blocked.forEach((reason, step) => {
-      if (step.type === 'restore' && !step.carried) return;
-      if (PASSING.has(reason)) return void (waiting += 1);
-
-      const { id, kind } = step;
-      const data = contentOf(step).data ?? refused.get(id)?.data ?? copyOf(vault, id)?.data ?? step.base ?? {};
-      refused.set(id, { data, id, kind, reason });
-    });
-  });
-
-  return { refused: [...refused.values()], waiting };
-};
 
 // The steps that are held up for a record and its children, and its queue without them.
 const takeOut = (vault, id) => {
@@ -102,4 +77,4 @@ const resolveConflict = (vault, id, data) =>
     ]);
   });
 
-export { discard, refile, resolveConflict, reviewOutbox };
+export { discard, refile, resolveConflict };

@@ -34,6 +34,8 @@ const tickId = (checklist, entry) => deriveId('tick', checklist, entry);
 // Steps that hold something that a person typed or attached, and so are never dropped unseen.
 const carriesContent = (step) => step.type === 'create' || step.type === 'edit' || Boolean(step.carried);
 
+const contentOf = (step) => step.copy ?? { ...step.file, data: step.data };
+
 const advance = (copy, step, changes) => ({
   ...copy,
   ...changes,
@@ -94,6 +96,7 @@ export {
   beside,
   carriesContent,
   childrenOf,
+  contentOf,
   COPIED,
   hasUnseenChild,
   obstacle,

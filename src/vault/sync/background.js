@@ -68,7 +68,11 @@ const startBackground = (vault) => {
 
       return 0;
     }),
-    createWorker(vault.ports, async (options) => void (maySend(vault) && (await sendAll(vault, options)))),
+    createWorker(vault.ports, async (options) => {
+      const sent = maySend(vault) && (await sendAll(vault, options));
+      // The poll has shown that a failed push did arrive, and only an answer takes the failure off the status.
+      if (options.retrying && !sent && vault.status.problem) await pullAll(vault, options);
+    }),
     createWorker(vault.ports, async () => void (vault.opened && vault.identity && (await transferAll(vault)))),
     createWorker(vault.ports, async () => {
       const { account, joining, roster, sync } = vault.meta;

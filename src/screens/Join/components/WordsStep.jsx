@@ -12,7 +12,7 @@ const { join } = TEXT.family;
 
 const joinWords = () => vault.joinWords();
 
-const WordsStep = ({ offline, send, waiting }) => {
+const WordsStep = ({ notice, send, waiting }) => {
   const confirm = useConfirm();
   const signedIn = useSignedIn();
   const toast = useToast();
@@ -41,13 +41,13 @@ const WordsStep = ({ offline, send, waiting }) => {
       subtitle={waiting ? join.waitingText : join.compareText}
       title={waiting ? join.waiting : join.compare}
     >
-      {offline}
+      {notice}
       {words && <CheckWords words={words} />}
       {(waiting || !words) && <Spinner />}
     </Screen>
   );
 };
 
-WordsStep.propTypes = { offline: PropTypes.node, send: PropTypes.func.isRequired, waiting: PropTypes.bool };
+WordsStep.propTypes = { notice: PropTypes.node, send: PropTypes.func.isRequired, waiting: PropTypes.bool };
 
 export { WordsStep };
