@@ -39,6 +39,11 @@ const formatter = (options) => {
 const formatDay = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
 const formatWeekday = formatter({ day: 'numeric', month: 'long', weekday: 'long' });
 const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
+const formatDayTime = (dayTime) => `${formatDay(dayTime)}, ${formatTime(dayTime)}`;
+
+// These two take milliseconds, and show them in the device's own zone.
+const formatDayAt = (at) => formatDay(toDay(at));
+const formatMoment = (at) => formatDayTime(toDayTime(at));
 
 // Orders records by a day or time in their data. One that does not open has none, and goes last.
 const byDate = (field) => (first, second) => {
@@ -52,6 +57,9 @@ export {
   dayOf,
   daysBetween,
   formatDay,
+  formatDayAt,
+  formatDayTime,
+  formatMoment,
   formatTime,
   formatWeekday,
   isDay,

@@ -1,12 +1,12 @@
 import { formatAmount } from './amounts.js';
-import { formatDay, formatTime } from './days.js';
+import { formatDayTime } from './days.js';
 import { TEXT } from './strings/index.js';
 
 const { plans, sync, vault } = TEXT;
 
 const part = (key, label, value, kind = 'text') => ({ id: key, key, kind, label, value: value || '' });
 
-const moment = (dayTime) => dayTime && `${formatDay(dayTime)}, ${formatTime(dayTime)}`;
+const moment = (dayTime) => dayTime && formatDayTime(dayTime);
 
 const PARTS = {
   attachment: ({ name }) => [part('name', sync.parts.file, name)],

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useSelector } from 'react-redux';
 
-import { formatDay, toDay } from '../../modules/days';
+import { formatDayAt } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectBackedUpAt, selectNeedsBackup } from '../../store/transfer';
@@ -19,7 +19,7 @@ const BackupNotice = () => {
     <Banner
       action={{ text: backup.noticeAction, onPress: () => navigation.navigate('backup') }}
       glyph={GLYPH.backup}
-      text={backup.noticeText(backedUpAt && formatDay(toDay(backedUpAt)))}
+      text={backup.noticeText(backedUpAt && formatDayAt(backedUpAt))}
       title={backup.notice}
     />
   ) : null;

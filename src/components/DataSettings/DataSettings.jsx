@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useSelector } from 'react-redux';
 
-import { formatDay, toDay } from '../../modules/days';
+import { formatDayAt } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectBackedUpAt } from '../../store/transfer';
@@ -15,7 +15,7 @@ const ROUTES = ['handOver', 'backup', 'restore', 'import', 'export'];
 const DataSettings = () => {
   const navigation = useNavigation();
   const backedUpAt = useSelector(selectBackedUpAt);
-  const lastBackup = transfer.backup.caption(backedUpAt && formatDay(toDay(backedUpAt)));
+  const lastBackup = transfer.backup.caption(backedUpAt && formatDayAt(backedUpAt));
 
   return (
     <Section small title={transfer.section}>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { formatDay, toDay } from '../../modules/days';
+import { formatDayAt } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { openNotificationSettings } from '../../services/notifications';
@@ -36,9 +36,7 @@ const PlanSettings = () => {
       </Section>
       <Section small title={TEXT.plans.premium}>
         <Setting
-          caption={
-            plan.name === 'premium' ? TEXT.plans.premiumUntil(formatDay(toDay(plan.premiumUntil))) : TEXT.plans.free
-          }
+          caption={plan.name === 'premium' ? TEXT.plans.premiumUntil(formatDayAt(plan.premiumUntil)) : TEXT.plans.free}
           glyph={GLYPH.premium}
           title={TEXT.plans.subscription}
           onPress={() => navigation.navigate('paywall')}

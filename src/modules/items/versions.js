@@ -1,7 +1,6 @@
 import { dequal } from 'dequal';
 
 import { fieldOf } from './fields.js';
-import { formatDay, formatTime, toDayTime } from '../days.js';
 import { TEXT } from '../strings/index.js';
 
 // The names of what differs between two versions, and none of the values.
@@ -17,10 +16,4 @@ const changedLabels = (before, after) => {
   ];
 };
 
-const formatMoment = (at) => {
-  const moment = toDayTime(new Date(at));
-
-  return `${formatDay(moment)}, ${formatTime(moment)}`;
-};
-
-export { changedLabels, formatMoment };
+export { changedLabels };

@@ -1,5 +1,5 @@
 import { formatAmount } from '../amounts.js';
-import { byDate, dayOf, formatDay, formatTime } from '../days.js';
+import { byDate, formatDay, formatDayTime } from '../days.js';
 import { displayValue, kindOf, linesOf, titleOf, wifiCode } from '../items/index.js';
 import { TEXT } from '../strings/index.js';
 import { formatTripDays } from '../trips.js';
@@ -8,7 +8,6 @@ const { plans, transfer, vault } = TEXT;
 const WIFI_CODE = 'wifiCode';
 
 const filled = (rows) => rows.filter(({ value }) => value);
-const when = (time) => time && `${formatDay(dayOf(time))}, ${formatTime(time)}`;
 
 // A remembered tick names its field by key and label, so it never passes to another secret that takes the key.
 const secretMark = ({ key, label }) => `${key}:${label}`;
@@ -52,11 +51,11 @@ const checklistBlock = ({ data }, ticks) => ({
 const tripBlock = ({ data }, entries) => ({
   caption: formatTripDays(data),
   rows: [...entries].sort(byDate('startsAt')).map(({ data: entry }) => ({
-    label: when(entry.startsAt),
+    label: formatDayTime(entry.startsAt),
     value: [
       `${plans.entryTypes[entry.type]}: ${entry.title}`,
       entry.location,
-      entry.endsAt && `${plans.endsAt} ${when(entry.endsAt)}`,
+      entry.endsAt && `${plans.endsAt} ${formatDayTime(entry.endsAt)}`,
       entry.confirmation && plans.confirmationIs(entry.confirmation),
     ]
       .filter(Boolean)

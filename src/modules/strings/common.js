@@ -66,7 +66,6 @@ const common = {
   clearSearch: 'Clear search',
   close: 'Close',
   continue: 'Continue',
-  copy: 'Copy',
   count: (amount, one, many = `${one}s`) => `${amount} ${amount === 1 ? one : many}`,
   crash: { text: 'Everything you saved is still there.', title: 'Something went wrong' },
   delete: 'Delete',

@@ -7,7 +7,7 @@ import { Banner, Screen } from '../../components';
 import { Facts } from '../../components/Facts';
 import { FileOutput } from '../../components/FileOutput';
 import { JobProgress, useJob } from '../../components/Job';
-import { formatDay, toDay } from '../../modules/days';
+import { formatDayAt } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectAccount } from '../../store';
@@ -37,7 +37,7 @@ const Backup = ({ navigation }) => {
   return (
     <Screen
       footer={running ? <JobProgress progress={progress} /> : <FileOutput onPress={handleBackUp} />}
-      subtitle={backup.caption(backedUpAt && formatDay(toDay(backedUpAt)))}
+      subtitle={backup.caption(backedUpAt && formatDayAt(backedUpAt))}
       title={backup.title}
     >
       {problem && <Banner error text={problem} />}

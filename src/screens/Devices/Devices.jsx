@@ -18,8 +18,8 @@ import {
 } from '../../components';
 import { useFetched } from '../../components/hooks/useFetched';
 import { Rotation } from '../../components/Rotation';
+import { formatMoment } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
-import { formatMoment } from '../../modules/items';
 import { TEXT } from '../../modules/strings';
 import { selectAccount, selectSync, vault } from '../../store';
 import { selectIsAdmin } from '../../store/family';

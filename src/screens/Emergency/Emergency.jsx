@@ -9,7 +9,7 @@ import { style } from './Emergency.style';
 import { groupsOf } from './modules/groupsOf';
 import { DAY_MS } from '../../../protocol/limits';
 import { Banner, Choice, Empty, ListScreen } from '../../components';
-import { formatDay, toDay } from '../../modules/days';
+import { formatDayAt } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectSync } from '../../store';
@@ -48,7 +48,7 @@ const Emergency = ({ navigation }) => {
       title={words.title}
     >
       {lastSyncAt > 0 && Date.now() - lastSyncAt > DAY_MS && (
-        <Banner glyph={GLYPH.offline} text={words.lastSync(formatDay(toDay(lastSyncAt)))} />
+        <Banner glyph={GLYPH.offline} text={words.lastSync(formatDayAt(lastSyncAt))} />
       )}
       {groups.length > 1 && (
         <ScrollView

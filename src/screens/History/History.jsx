@@ -17,8 +17,9 @@ import {
   useToast,
   View,
 } from '../../components';
+import { formatMoment } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
-import { changedLabels, formatMoment, titleOf } from '../../modules/items';
+import { changedLabels, titleOf } from '../../modules/items';
 import { TEXT } from '../../modules/strings';
 import { selectCategory, selectHousehold, selectRecord, vault } from '../../store';
 

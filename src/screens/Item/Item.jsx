@@ -9,8 +9,9 @@ import { ActionTiles, Button, Card, Empty, Screen, Text, useDialog } from '../..
 import { Attachments } from '../../components/Attachments';
 import { ConflictNotice } from '../../components/ConflictNotice';
 import { ItemFields } from '../../components/ItemFields';
+import { formatMoment } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
-import { formatMoment, templateOf, titleOf, wifiCode } from '../../modules/items';
+import { templateOf, titleOf, wifiCode } from '../../modules/items';
 import { TEXT } from '../../modules/strings';
 import { selectCategory, selectHousehold, selectRecord } from '../../store';
 

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { Offer } from './components/Offer';
 import { PLANS } from '../../../protocol/limits';
 import { Banner, Row, Screen, Text, useLeaveScreen, useToast, View } from '../../components';
-import { formatDay, toDay } from '../../modules/days';
+import { formatDayAt } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectHousehold, selectPlan } from '../../store';
@@ -45,7 +45,7 @@ const Paywall = ({ route }) => {
           />
         ))}
       </View>
-      {isPremium && <Text bold>{TEXT.plans.premiumUntil(formatDay(toDay(plan.premiumUntil)))}</Text>}
+      {isPremium && <Text bold>{TEXT.plans.premiumUntil(formatDayAt(plan.premiumUntil))}</Text>}
       {!isPremium &&
         (household.role === 'admin' ? <Offer /> : <Banner glyph={GLYPH.admin} title={TEXT.plans.askAdmin(admins)} />)}
     </Screen>

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { LIMITS } from '../../../protocol/limits';
 import { Banner, Button, Empty, IconButton, ListScreen, Row, useAttempt, useConfirm, useToast } from '../../components';
-import { formatDay, toDay } from '../../modules/days';
+import { formatDayAt } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { glyphOf, titleOf } from '../../modules/items';
 import { TEXT } from '../../modules/strings';
@@ -44,7 +44,7 @@ const Trash = () => {
 
   const renderItem = ({ item }) => (
     <Row
-      caption={words.deleted(words.kinds[item.kind], formatDay(toDay(item.trashedAt)))}
+      caption={words.deleted(words.kinds[item.kind], formatDayAt(item.trashedAt))}
       glyph={GLYPH.kind[item.kind] ?? glyphOf(item)}
       right={
         canEdit(item) && (

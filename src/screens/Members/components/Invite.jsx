@@ -5,9 +5,9 @@ import { useSelector } from 'react-redux';
 
 import { Button, Grid, QR, Sheet, Text } from '../../../components';
 import { useCopy } from '../../../components/itemHooks';
+import { formatMoment } from '../../../modules/days';
 import { GLYPH } from '../../../modules/icons';
 import { spacedCode, webLink } from '../../../modules/invites';
-import { formatMoment } from '../../../modules/items';
 import { TEXT } from '../../../modules/strings';
 import { selectSync } from '../../../store';
 

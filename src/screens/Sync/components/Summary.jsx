@@ -2,7 +2,7 @@ import React from 'react';
 import { useSelector } from 'react-redux';
 
 import { Card, Row, Text } from '../../../components';
-import { formatMoment } from '../../../modules/items';
+import { formatMoment } from '../../../modules/days';
 import { TEXT } from '../../../modules/strings';
 import { selectSync } from '../../../store';
 import { selectSyncSummary } from '../../../store/sync';
