@@ -35,7 +35,8 @@ const EMPTY_META = {
 };
 
 const emptyData = () => ({
-  attachments: undefined,
+  // The shown attachments that open, by id.
+  attachments: new Map(),
   // Ids of children by parent, and of conflict copies by original. Both only grow; `held` says what exists.
   children: new Map(),
   copies: new Map(),
@@ -53,6 +54,8 @@ const emptyData = () => ({
   queues: new Map(),
   records: {},
   refusals: new Map(),
+  // What the user sees, by id. `records` and `names` are immutable copies of it.
+  shown: new Map(),
   stamp: 0,
   successor: null,
 });

@@ -2,6 +2,7 @@ import { fold } from './fold.js';
 import { templateOf } from '../items/templates/index.js';
 import { titleOf } from '../items/titles.js';
 import { memoByIdentity } from '../memoByIdentity.js';
+import { mapInSlices } from '../slices.js';
 
 const templateWords = memoByIdentity(({ name, words }) => fold(` ${name} ${words}`));
 
@@ -33,6 +34,8 @@ const entryOf = memoByIdentity((record) => {
   return { body, record, title, words };
 });
 
+const isSearched = ({ locked, state }) => state === 'live' && !locked;
+
 const foldedName = memoByIdentity(({ data }) => ` ${fold(data.name)}`);
 
 // Not an index: one list of folded text, which a keystroke scans with the engine's native string search.
@@ -43,7 +46,7 @@ const entriesOf = memoByIdentity((records) => {
 
   for (let index = 0; index < all.length; index += 1) {
     const record = all[index];
-    if (record.state !== 'live' || record.locked) continue;
+    if (!isSearched(record)) continue;
 
     if (record.kind === 'item') entries.push(entryOf(record));
     else if (record.kind === 'attachment') files.set(record.parent, [...(files.get(record.parent) ?? []), record]);
@@ -58,4 +61,8 @@ const entriesOf = memoByIdentity((records) => {
   return { entries: files.size ? entries.map(withFiles) : entries, files };
 });
 
-export { entriesOf };
+// Folds the items' text ahead of the first keystroke, without holding up the screen.
+const prepareSearch = (records) =>
+  mapInSlices(Object.values(records), (record) => record.kind === 'item' && isSearched(record) && entryOf(record));
+
+export { entriesOf, prepareSearch };

@@ -1,4 +1,4 @@
-export { entriesOf as prepareSearch } from './entries.js';
+export { prepareSearch } from './entries.js';
 export * from './fold.js';
 export * from './matches.js';
 export { searchItems } from './search.js';

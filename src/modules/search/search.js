@@ -44,12 +44,22 @@ const firstByTitle = (entries, count) => {
   return kept.sort(byTitle).slice(0, count);
 };
 
+const lastSearches = new WeakMap();
+
+// Typing on can only lose matches, so a keystroke looks among those of the one before.
+const candidatesFor = (records, terms) => {
+  const last = lastSearches.get(records);
+  const narrows = last?.terms.length > 0 && last.terms.every((term, at) => terms[at]?.startsWith(term));
+
+  return narrows ? last.matches : entriesOf(records).entries;
+};
+
 // Plain loops: with no JIT, a callback for each item costs more than the search in it.
 const searchTerms = (records, terms) => {
-  const { entries } = entriesOf(records);
+  const entries = candidatesFor(records, terms);
   const words = terms.map((term) => ` ${term}`);
   const ranks = [];
-  let total = 0;
+  const matches = [];
 
   for (let index = 0; terms.length && index < entries.length; index += 1) {
     const entry = entries[index];
@@ -65,8 +75,9 @@ const searchTerms = (records, terms) => {
 
     const rank = 2 * (worst * IN_BODY * terms.length + sum) + (entry.record.pinned ? 0 : 1);
     (ranks[rank] ??= []).push(entry);
-    total += 1;
+    matches.push(entry);
   }
+  lastSearches.set(records, { matches, terms });
 
   const items = [];
   ranks.forEach((ranked) => {
@@ -74,7 +85,7 @@ const searchTerms = (records, terms) => {
     if (room) items.push(...firstByTitle(ranked, room).map(({ record }) => record));
   });
 
-  return { items, terms, total };
+  return { items, terms, total: matches.length };
 };
 
 // `records` is the engine's object of records by id. Gives the best `items`, and the `total` that match.

@@ -1,26 +1,23 @@
 import { entriesOf } from './entries.js';
 import { MAX_RESULTS, searchItems, searchTerms } from './search.js';
 import { memoByIdentity } from '../memoByIdentity.js';
+import { mapInSlices } from '../slices.js';
 
 const MIN_LETTERS = 4;
 const MAX_LETTERS = 24;
 const TWO_TYPOS_FROM = 7;
 const MAX_GUESSES = 4;
-const SLICE_MS = 8;
 
 // Scripts that put spaces between words. A number with a wrong digit is another number, so digits are left out.
 const WORD = /[a-z\u00c0-\u052f]{3,}/g;
-
-const breathe = () => new Promise((resolve) => setTimeout(resolve));
 
 // The vault's words and their beginnings, so that a typo is forgiven before the word is finished.
 const vocabularyOf = memoByIdentity(async (records) => {
   const { default: SearchableMap } = await import('minisearch/SearchableMap');
   const vocabulary = new SearchableMap();
   const seen = new Set();
-  let deadline = Date.now() + SLICE_MS;
 
-  for (const { body, title, words } of entriesOf(records).entries) {
+  await mapInSlices(entriesOf(records).entries, ({ body, title, words }) => {
     for (const word of `${title}${words}${body}`.match(WORD) ?? []) {
       if (seen.has(word)) continue;
 
@@ -29,12 +26,7 @@ const vocabularyOf = memoByIdentity(async (records) => {
         vocabulary.set(word.slice(0, end), true);
       }
     }
-
-    if (Date.now() > deadline) {
-      await breathe();
-      deadline = Date.now() + SLICE_MS;
-    }
-  }
+  });
 
   return vocabulary;
 });

@@ -35,8 +35,8 @@ describe('storage', () => {
 
   test.each([
     ['is out of date', () => {}],
-    ['is damaged', (device) => sql(device).exec("UPDATE snapshot SET sealed = x'00' WHERE name = '3'")],
-    ['lacks a part', (device) => sql(device).exec("DELETE FROM snapshot WHERE name > '7'")],
+    ['is damaged', (device) => sql(device).exec("UPDATE snapshot SET sealed = x'00'")],
+    ['is gone', (device) => sql(device).exec('DELETE FROM snapshot')],
   ])('nothing is lost when the snapshot %s', async (_, damage) => {
     const device = await deviceOnly();
     const ids = [];

@@ -3,12 +3,7 @@ import { headOf } from '../context.js';
 
 const METERED_BYTES = 5 * MB + SEAL_OVERHEAD;
 
-// Attachments are listed again only when one of them has changed.
-const attachmentsOf = (vault) => {
-  vault.attachments ??= Object.values(vault.records).filter(({ blob, locked }) => blob && !locked);
-
-  return vault.attachments;
-};
+const attachmentsOf = (vault) => [...vault.attachments.values()];
 
 // An upload's answer is believed only until the next pull: a status alone could be a proxy's.
 const isUploaded = ({ meta, status }, id) => status.traffic.uploaded.get(id) === meta.sync.missingBlobs;

@@ -120,7 +120,7 @@ const transferAll = (vault, { asked, downloads = true, everything = false } = {}
 
     for (;;) {
       // Asked before each file, since the phone can leave Wi-Fi half way through.
-      vault.status.traffic.metered = !everything && attachmentsOf(vault).length > 0 && (await vault.ports.isMetered());
+      vault.status.traffic.metered = !everything && vault.attachments.size > 0 && (await vault.ports.isMetered());
       await sweepFiles(vault);
       publish(vault);
 

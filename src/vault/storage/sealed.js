@@ -5,11 +5,11 @@ import { mapInBatches } from '../async.js';
 // JSON values sealed with the device key, each bound to its table and name.
 const associated = (table, name) => toBytes(`household/v1/${table}/${name}`);
 
-const openRows = ({ deviceKey, ports }, table, rows) =>
-  mapInBatches(rows, async ({ name, sealed }) => [
-    name,
-    JSON.parse(toText(await ports.cipher.open(deviceKey, sealed, associated(table, name)))),
-  ]);
+const openValue = async ({ deviceKey, ports }, table, { name, sealed }) =>
+  JSON.parse(toText(await ports.cipher.open(deviceKey, sealed, associated(table, name))));
+
+const openRows = (vault, table, rows) =>
+  mapInBatches(rows, async (row) => [row.name, await openValue(vault, table, row)]);
 
 const readAll = async (vault, table) =>
   openRows(vault, table, await vault.ports.database.all(`SELECT name, sealed FROM ${table} ORDER BY rowid`, []));
@@ -34,4 +34,4 @@ const storeValues = async ({ deviceKey, ports }, table, pairs) => {
   return [...remove(table, 'name', gone), ...upsert(table, ['name', 'sealed'], rows)];
 };
 
-export { readAll, readValues, storeValues };
+export { openValue, readAll, readValues, storeValues };

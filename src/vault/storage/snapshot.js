@@ -1,42 +1,74 @@
-import { transact } from './database.js';
-import { readAll, storeValues } from './sealed.js';
+import { clear, transact } from './database.js';
+import { openValue, storeValues } from './sealed.js';
+import { packAll, unpackAll } from './shapes.js';
 
-// The opened rows, sealed in bulk so that start-up decrypts 16 values instead of every record. It is only a cache:
+// The opened rows, sealed in bulk so that start-up decrypts a few parts instead of every record. It is only a cache:
 // `meta.snapshot` is the stamp up to which it is complete, and later envelopes are opened on top of it.
-const SHARDS = [...'0123456789abcdef'];
+const ROWS_PER_PART = 640;
 
-const shardOf = (id) => id[0];
+// Ids fall evenly into 256 shards, and a part holds a share of those.
+const SHARDS = Array.from({ length: 256 }, (_, shard) => shard);
 
+const shardOf = (id) => parseInt(id.slice(0, 2), 16) & 0xff;
+
+const partsFor = (rows) => Math.min(SHARDS.length, 2 ** Math.ceil(Math.log2(Math.max(1, rows / ROWS_PER_PART))));
+
+// A part is sealed under its name, so one from another format or another division is never taken for it.
+const nameOf = (part, parts) => `shapes/${part}/${parts}`;
+
+const partNames = async ({ ports }) =>
+  (await ports.database.all('SELECT name FROM snapshot', [])).map(({ name }) => name);
+
+// One part at a time, so that the screen can draw between them. Gives undefined unless every part is there and opens.
 const readSnapshot = async (vault) => {
-  const shards = vault.meta.snapshot === null ? [] : await readAll(vault, 'snapshot').catch(() => []);
-
-  return shards.length === SHARDS.length ? shards.map(([, rows]) => rows) : undefined;
-};
-
-const writeShard = async (vault, shard) => {
+  const stored = vault.meta.snapshot === null ? [] : await vault.ports.database.all('SELECT * FROM snapshot', []);
   const rows = [];
-  vault.held.forEach((copies, id) => shardOf(id) === shard && rows.push(copies));
 
-  await transact(vault.ports.database, await storeValues(vault, 'snapshot', [[shard, rows]]));
-  vault.dirtyShards.delete(shard);
+  for (let part = 0; part < stored.length; part += 1) {
+    const row = stored.find(({ name }) => name === nameOf(part, stored.length));
+    const value = row && (await openValue(vault, 'snapshot', row).catch(() => undefined));
+    if (!value) return undefined;
+
+    rows.push(unpackAll(value));
+  }
+
+  return stored.length > 0 ? rows.flat() : undefined;
 };
 
-// One shard at a time, so that a save never waits behind the whole vault.
-const refreshSnapshot = async (vault) => {
-  for (let done = false; !done; ) {
-    done = await vault.exclusive(async () => {
-      const [shard] = vault.dirtyShards;
-      if (!vault.opened || !vault.identity || !shard) return true;
+const markComplete = async (vault, stamp, statements = []) => {
+  await transact(vault.ports.database, [...statements, ...(await storeValues(vault, 'meta', [['snapshot', stamp]]))]);
+  vault.meta = { ...vault.meta, snapshot: stamp };
+};
 
-      await writeShard(vault, shard);
-      if (vault.dirtyShards.size > 0) return false;
+const writePart = async (vault, part, parts) => {
+  const rows = [];
+  vault.held.forEach((copies, id) => shardOf(id) % parts === part && rows.push(...copies));
 
-      await transact(vault.ports.database, await storeValues(vault, 'meta', [['snapshot', vault.stamp]]));
-      vault.meta = { ...vault.meta, snapshot: vault.stamp };
+  await transact(vault.ports.database, await storeValues(vault, 'snapshot', [[nameOf(part, parts), packAll(rows)]]));
+  SHARDS.forEach((shard) => shard % parts === part && vault.dirtyShards.delete(shard));
+};
 
-      return true;
-    });
+// Writes one part, and gives true if that was the last.
+const refreshPart = async (vault) => {
+  const [shard] = vault.dirtyShards;
+  if (!vault.opened || !vault.identity || shard === undefined) return true;
+
+  const parts = partsFor(vault.held.size);
+  const names = Array.from({ length: parts }, (_, part) => nameOf(part, parts));
+  if (!(await partNames(vault)).every((name) => names.includes(name))) {
+    await markComplete(vault, null, [clear('snapshot')]);
+    vault.dirtyShards = new Set(SHARDS);
   }
+
+  await writePart(vault, shard % parts, parts);
+  if (vault.dirtyShards.size === 0) await markComplete(vault, vault.stamp);
+
+  return vault.dirtyShards.size === 0;
+};
+
+// The lock is taken for each part, so that a save never waits behind the whole vault.
+const refreshSnapshot = async (vault) => {
+  for (let done = false; !done; ) done = await vault.exclusive(() => refreshPart(vault));
 };
 
 export { readSnapshot, refreshSnapshot, shardOf, SHARDS };

@@ -29,7 +29,7 @@ const nodeCipher = (random = randomBytes) => ({
   sha256: async (bytes) => asBytes(createHash('sha256').update(bytes).digest()),
 });
 
-const nodeDatabase = (source = ':memory:') => {
+const nodeDatabase = (source = ':memory:', setUp = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL') => {
   const sqlite = new Database(source);
   const statements = new Map();
   const prepare = (sql) => statements.get(sql) ?? statements.set(sql, sqlite.prepare(sql)).get(sql);
@@ -38,8 +38,7 @@ const nodeDatabase = (source = ':memory:') => {
       ArrayBuffer.isView(value) ? Buffer.from(value.buffer, value.byteOffset, value.length) : value,
     );
 
-  sqlite.pragma('journal_mode = WAL');
-  sqlite.pragma('synchronous = FULL');
+  sqlite.exec(setUp);
 
   return {
     all: async (sql, params) => prepare(sql).all(bind(params)),

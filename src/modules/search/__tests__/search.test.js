@@ -91,6 +91,21 @@ test('of 5,000 matches the best 100 come back, pinned first and then by title', 
   expect(find('box', records)).toEqual(['Box 4000', ...[...titles].sort().slice(0, 99)]);
 });
 
+test('what was typed before never changes what a query finds', () => {
+  const keystroke = fc.constantFrom(...'valewi -5', 'valve', 'Backspace');
+
+  fc.assert(
+    fc.property(fc.array(keystroke, { maxLength: 12 }), (keystrokes) => {
+      let query = '';
+      for (const key of keystrokes) {
+        query = key === 'Backspace' ? query.slice(0, -1) : query + key;
+        expect(searchItems(RECORDS, query)).toEqual(searchItems({ ...RECORDS }, query));
+      }
+    }),
+    { numRuns: 200, seed: 4 },
+  );
+});
+
 test('any title is found by itself, and highlighting loses none of it', () => {
   fc.assert(
     fc.property(fc.string({ minLength: 1, unit: 'grapheme' }), (text) => {
