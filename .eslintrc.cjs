@@ -42,9 +42,17 @@ module.exports = {
   root: true,
   env: { ...preset.env, es2022: true },
   ignorePatterns: ['/android', '/data', '/dist', '/ios', '/test-results', 'node_modules'],
-  settings: { ...preset.settings, 'import/resolver': { node: { extensions: ['.js', '.jsx'] } } },
+  settings: {
+    ...preset.settings,
+    'import/extensions': ['.js', '.jsx'],
+    'import/ignore': ['node_modules'],
+    'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
+  },
   rules: {
     ...preset.rules,
+    // With no type checker, nothing else notices a wrong path or name until its screen is opened.
+    'import/named': 'error',
+    'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
     'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
     'no-restricted-imports': ['error', { paths: [RANDOM] }],
   },
