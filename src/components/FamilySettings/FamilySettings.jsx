@@ -3,6 +3,7 @@ import React from 'react';
 import { useSelector } from 'react-redux';
 
 import { useLeave } from './useLeave';
+import { useRename } from './useRename';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectHousehold } from '../../store';
@@ -15,6 +16,7 @@ const { access, join, leave, members, settings } = TEXT.family;
 const FamilySettings = () => {
   const navigation = useNavigation();
   const handleLeave = useLeave();
+  const rename = useRename();
   const household = useSelector(selectHousehold);
   const isAdmin = useSelector(selectIsAdmin);
   const shared = useSelector(selectIsShared);
@@ -31,6 +33,14 @@ const FamilySettings = () => {
       />
       {isAdmin && (
         <Setting glyph={GLYPH.roles} title={access.title} onPress={() => navigation.navigate('roleAccess')} />
+      )}
+      {isAdmin && (
+        <Setting
+          caption={household.name}
+          glyph={GLYPH.edit}
+          title={settings.rename}
+          onPress={() => rename(household.name)}
+        />
       )}
       {shared ? (
         <Setting glyph={GLYPH.remove} title={leave.title} onPress={handleLeave} />

@@ -239,7 +239,12 @@ const family = {
     unsent: (amount) => `${count(amount, 'change')} of yours had not been sent`,
   },
 
-  settings: { account: 'Account', household: 'Household', inviteCaption: 'Invite your family' },
+  settings: {
+    account: 'Account',
+    household: 'Household',
+    inviteCaption: 'Invite your family',
+    rename: 'Rename household',
+  },
 };
 
 export { family };

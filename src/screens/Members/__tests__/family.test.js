@@ -122,6 +122,20 @@ test('Edit for teens switches their editing on, and the switch takes it away', a
   await teenHas('view');
 });
 
+test('an admin renames the household for everyone', async () => {
+  const { addMember } = await renderApp({ household: 'Mapel', online: true });
+  const adult = await addMember('Robin', 'adult');
+
+  await tap('Settings', /^Rename household/);
+  await typeIn('Household name', ' ');
+  await tap('Save');
+  await sees('Enter a name of 1 to 60 characters.');
+  await typeIn('Household name', 'Maple ');
+  await tap('Save');
+
+  await waitFor(() => expect(adult.getState().household.name).toBe('Maple'));
+});
+
 test('a lost device is signed out, a stolen identity replaced, and the account deleted', async () => {
   const { server } = await renderApp({ items: [{ title: 'Bins' }], online: true });
   const lost = await addDevice({ ...vault, server }, { deviceName: 'Old phone' });
