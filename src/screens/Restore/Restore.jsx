@@ -1,7 +1,7 @@
 import React, { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Banner, Button, Field, FormCard, Row, Screen, useToast } from '../../components';
+import { Banner, Button, Field, FormCard, Row, Screen, useLeaveGuard, useToast } from '../../components';
 import { Facts } from '../../components/Facts';
 import { JobProgress, useJob, useSource } from '../../components/Job';
 import { GLYPH } from '../../modules/icons';
@@ -19,6 +19,7 @@ const Restore = () => {
   const { problem, progress, reason, result, run, running } = useJob();
   const [needsPhrase, setNeedsPhrase] = useState();
   const [phrase, setPhrase] = useState('');
+  useLeaveGuard(phrase !== '' && !running && !result);
 
   const ready = source && needsPhrase !== undefined;
   const phraseError = ready && needsPhrase && PHRASE_REASONS.includes(reason) ? problem : undefined;

@@ -170,7 +170,7 @@ test('someone who has given their name but has no household yet can restore a ba
   await heading('Hello, Alex');
   await tap('Restore a backup', 'Choose a file');
   await typeIn('Recovery phrase', phrase);
-  await tap('Restore');
+  await tap('Back', 'Keep editing', 'Restore');
 
   await heading('Maple Street');
   expect(titles()).toEqual(['Spare key']);
