@@ -2,6 +2,7 @@ import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
 
 import { endOfPeriod, PRODUCT_IDS } from './products';
+import { failure } from '../../modules/failure';
 
 const { AlreadyOwned, DeferredPayment, Pending, UserCancelled } = Iap.ErrorCode;
 
@@ -17,7 +18,7 @@ const connected =
       return await call(...args);
     } catch (cause) {
       const reason = [DeferredPayment, Pending].includes(cause.code) ? 'pending' : 'store';
-      throw Object.assign(new Error(reason, { cause }), { reason });
+      throw failure(reason, { cause });
     }
   };
 

@@ -9,9 +9,10 @@ import { style } from '../Lock.style';
 // On iOS, pickers and share sheets are drawn above the app's own view, so the overlay goes on the window.
 const Layer = Platform.select({ default: React.Fragment, ios: FullWindowOverlay });
 
+// iOS's layer ignores the order of its children, so it gets one that is not flattened.
 const Overlay = (props) => (
   <Layer>
-    <View {...props} style={[style.overlay, props.style]} />
+    <View {...props} collapsable={false} style={[style.overlay, props.style]} />
   </Layer>
 );
 
