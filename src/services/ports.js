@@ -1,3 +1,4 @@
+import { readAscii } from './ascii';
 import { cipher } from './cipher';
 import { database } from './database';
 import { deviceName } from './deviceName';
@@ -19,6 +20,7 @@ const ports = {
   files,
   isMetered,
   keystore,
+  readAscii,
 };
 
 export { ports };

@@ -5,11 +5,14 @@ import { mapInBatches } from '../async.js';
 // JSON values sealed with the device key, each bound to its table and name.
 const associated = (table, name) => toBytes(`household/v1/${table}/${name}`);
 
-const openValue = async ({ deviceKey, ports }, table, { name, sealed }) =>
-  JSON.parse(toText(await ports.cipher.open(deviceKey, sealed, associated(table, name))));
+const openBytes = ({ deviceKey, ports }, table, { name, sealed }) =>
+  ports.cipher.open(deviceKey, sealed, associated(table, name));
+
+const sealText = ({ deviceKey, ports }, table, name, text) =>
+  ports.cipher.seal(deviceKey, toBytes(text), associated(table, name));
 
 const openRows = (vault, table, rows) =>
-  mapInBatches(rows, async (row) => [row.name, await openValue(vault, table, row)]);
+  mapInBatches(rows, async (row) => [row.name, JSON.parse(toText(await openBytes(vault, table, row)))]);
 
 const readAll = async (vault, table) =>
   openRows(vault, table, await vault.ports.database.all(`SELECT name, sealed FROM ${table} ORDER BY rowid`, []));
@@ -21,17 +24,14 @@ const readValues = async (vault, table, names) => {
 };
 
 // Statements that store [name, value] pairs, in order. An undefined value removes its name.
-const storeValues = async ({ deviceKey, ports }, table, pairs) => {
+const storeValues = async (vault, table, pairs) => {
   const gone = pairs.filter(([, value]) => value === undefined).map(([name]) => name);
   const rows = await mapInBatches(
     pairs.filter(([, value]) => value !== undefined),
-    async ([name, value]) => [
-      name,
-      await ports.cipher.seal(deviceKey, toBytes(JSON.stringify(value)), associated(table, name)),
-    ],
+    async ([name, value]) => [name, await sealText(vault, table, name, JSON.stringify(value))],
   );
 
   return [...remove(table, 'name', gone), ...upsert(table, ['name', 'sealed'], rows)];
 };
 
-export { openValue, readAll, readValues, storeValues };
+export { openBytes, readAll, readValues, sealText, storeValues };

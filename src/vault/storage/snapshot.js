@@ -1,5 +1,5 @@
-import { clear, transact } from './database.js';
-import { openValue, storeValues } from './sealed.js';
+import { clear, transact, upsert } from './database.js';
+import { openBytes, sealText, storeValues } from './sealed.js';
 import { packAll, unpackAll } from './shapes.js';
 
 // The opened rows, sealed in bulk so that start-up decrypts a few parts instead of every record. It is only a cache:
@@ -14,7 +14,11 @@ const shardOf = (id) => parseInt(id.slice(0, 2), 16) & 0xff;
 const partsFor = (rows) => Math.min(SHARDS.length, 2 ** Math.ceil(Math.log2(Math.max(1, rows / ROWS_PER_PART))));
 
 // A part is sealed under its name, so one from another format or another division is never taken for it.
-const nameOf = (part, parts) => `shapes/${part}/${parts}`;
+const nameOf = (part, parts) => `ascii-shapes/${part}/${parts}`;
+
+// JSON in ASCII alone, which a phone turns back into text far sooner than UTF-8.
+const asciiJson = (value) =>
+  JSON.stringify(value).replace(/[\u0080-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
 
 const partNames = async ({ ports }) =>
   (await ports.database.all('SELECT name FROM snapshot', [])).map(({ name }) => name);
@@ -26,10 +30,10 @@ const readSnapshot = async (vault) => {
 
   for (let part = 0; part < stored.length; part += 1) {
     const row = stored.find(({ name }) => name === nameOf(part, stored.length));
-    const value = row && (await openValue(vault, 'snapshot', row).catch(() => undefined));
-    if (!value) return undefined;
+    const bytes = row && (await openBytes(vault, 'snapshot', row).catch(() => undefined));
+    if (!bytes) return undefined;
 
-    rows.push(unpackAll(value));
+    rows.push(unpackAll(JSON.parse(vault.ports.readAscii(bytes))));
   }
 
   return stored.length > 0 ? rows.flat() : undefined;
@@ -44,7 +48,10 @@ const writePart = async (vault, part, parts) => {
   const rows = [];
   vault.held.forEach((copies, id) => shardOf(id) % parts === part && rows.push(...copies));
 
-  await transact(vault.ports.database, await storeValues(vault, 'snapshot', [[nameOf(part, parts), packAll(rows)]]));
+  const name = nameOf(part, parts);
+  const sealed = await sealText(vault, 'snapshot', name, asciiJson(packAll(rows)));
+
+  await transact(vault.ports.database, upsert('snapshot', ['name', 'sealed'], [[name, sealed]]));
   SHARDS.forEach((shard) => shard % parts === part && vault.dirtyShards.delete(shard));
 };
 

@@ -1,4 +1,5 @@
 import Database from 'better-sqlite3';
+import { strFromU8 } from 'fflate';
 
 import { createCipheriv, createDecipheriv, createHash, createSecretKey, randomFillSync } from 'node:crypto';
 
@@ -93,6 +94,7 @@ const nodePorts = ({ fetch = globalThis.fetch, ...ports } = {}) => ({
   files: memoryFiles(fetch),
   isMetered: async () => false,
   keystore: memoryKeystore(),
+  readAscii: (bytes) => strFromU8(bytes, true),
   ...ports,
   database: ports.database ?? nodeDatabase(),
 });

@@ -1,0 +1,1 @@
+export { toText as readAscii } from '../../protocol/bytes';
