@@ -47,13 +47,24 @@ const peopleOf = (items) => {
 
   const names = [...cards.values()].filter(({ name }) => name).map((card) => ({ card, words: spaced(card.name) }));
 
+  // Comparing every policy with every name would grow with the square of the vault.
+  const byFirstWord = new Map();
+  for (const each of names) {
+    const [, first] = each.words.split(' ');
+    (byFirstWord.get(first) ?? byFirstWord.set(first, []).get(first)).push(each);
+  }
+
   const unnamed = [];
 
   for (const cover of items.filter(isCover)) {
     const covered = spaced(openValue(cover.data, 'covered'));
-    const named = names.filter(({ words }) => covered.includes(words)).map(({ card }) => card);
+    const named = [...new Set(covered.split(' '))]
+      .flatMap((word) => byFirstWord.get(word) ?? [])
+      .filter(({ words }) => covered.includes(words))
+      .map(({ card }) => card);
+    const own = cover.data.about?.trim() && cards.get(nameKey(cover.data.about));
 
-    named.filter((card) => !card.items.includes(cover)).forEach((card) => card.items.push(cover));
+    named.filter((card) => card !== own).forEach((card) => card.items.push(cover));
     if (!named.length && !cover.data.about?.trim()) unnamed.push(cover);
   }
 

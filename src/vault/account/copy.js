@@ -2,7 +2,7 @@ import { initialise } from './device.js';
 import { carry, installation } from './install.js';
 import { identityOf, unlockWith } from './signIn.js';
 import { canSee } from '../../../protocol/roster.js';
-import { mapInBatches } from '../async.js';
+import { BATCH, mapInBatches } from '../async.js';
 import { headOf } from '../context.js';
 import { namedFiles } from '../files/sealedFiles.js';
 import { personalKeyOf } from '../identity/identity.js';
@@ -22,16 +22,32 @@ import { unlockRows } from '../sync/pull.js';
 const backupKey = async (vault, phrase) =>
   personalKeyOf(vault.ports, phrase ? await identityOf(phrase) : vault.identity);
 
+// A page at a time, so that the screen can draw in between.
+const readEnvelopes = async ({ ports }) => {
+  const envelopes = [];
+
+  for (let after = 0; after !== undefined; ) {
+    const page = await ports.database.all(
+      'SELECT rowid AS position, envelope FROM envelopes WHERE rowid > ? ORDER BY rowid LIMIT ?',
+      [after, BATCH],
+    );
+    envelopes.push(...page.map(({ envelope }) => ({ ...JSON.parse(envelope), at: undefined, seq: 0 })));
+    after = page[BATCH - 1]?.position;
+  }
+
+  return envelopes;
+};
+
 // Everything but the files' bytes, as of one moment, and no cursor.
 const exportCopy = (vault) =>
   vault.exclusive(async () => {
     const { account, intents, keys, staged } = vault.meta;
-    const stored = await vault.ports.database.all('SELECT envelope FROM envelopes', []);
+    const envelopes = await readEnvelopes(vault);
     const named = [...namedFiles(vault)].filter((name) => !staged.includes(name));
 
     return {
       entries: await readEntries(vault),
-      envelopes: stored.map(({ envelope }) => ({ ...JSON.parse(envelope), at: undefined, seq: 0 })),
+      envelopes,
       files: named.filter((name) => vault.files.has(name)),
       intents,
       keys,

@@ -36,4 +36,4 @@ const comparisonWords = (genesis, { boxKey, signKey }) => ({
   joiner: wordsOf(signKey, boxKey),
 });
 
-export { comparisonWords, phraseOf, seedOf };
+export { comparisonWords, phraseOf, seedOf, wordlist };

@@ -7,11 +7,12 @@ import { GLYPH } from '../../../modules/icons';
 import { generate, GENERATOR_SIZES } from '../../../modules/items';
 import { TEXT } from '../../../modules/strings';
 import { cipher } from '../../../services/cipher';
+import { loadWordList } from '../../../store/wordList';
 
 const make = async ({ size, style }) => {
-  const { wordlist } = style === 'passphrase' ? await import('@scure/bip39/wordlists/english.js') : {};
+  const words = style === 'passphrase' ? await loadWordList() : undefined;
 
-  return generate(style, { randomBytes: cipher.randomBytes, size, words: wordlist });
+  return generate(style, { randomBytes: cipher.randomBytes, size, words });
 };
 
 const recipeFor = (style) => ({ size: GENERATOR_SIZES[style].initial, style });
