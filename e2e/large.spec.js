@@ -1,4 +1,4 @@
-import { addItems, expect, synced, test } from './support/index.js';
+import { addItems, expect, signIn, synced, test } from './support/index.js';
 
 const COUNT = 5000;
 const TEMPLATES = [
@@ -17,6 +17,7 @@ const itemAt = (index) => {
 test('with 5,000 items a list draws only what is near the screen, scrolls on, and search finds one', async ({
   openPhone,
   seed,
+  server,
 }) => {
   const alex = await seed();
   await synced(alex.vault);
@@ -25,8 +26,21 @@ test('with 5,000 items a list draws only what is near the screen, scrolls on, an
     alex.vault,
     Array.from({ length: COUNT }, (_, index) => itemAt(index)),
   );
-  const page = await openPhone(alex);
+  await synced(alex.vault);
+  const page = await openPhone();
   const rows = page.getByRole('button', { name: /^Thing/ });
+
+  // Home opens on the first page of records, and the others are held back.
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  await page.context().route(/\/sync\?since=[1-9]/, (route) => held.then(() => route.continue()));
+  await signIn(page, server, alex);
+  await page.getByRole('searchbox').fill('4999');
+  await expect(page.getByText('Syncing has not finished, so more may turn up.')).toBeVisible();
+  letThrough();
+  await expect(rows).toHaveText([/Thing 4999/]);
+  await expect(page.getByText('Syncing has not finished')).toBeHidden();
+  await page.getByRole('searchbox').fill('');
 
   await page.getByRole('button', { name: 'Home & Utilities 1,250 items' }).click();
   await expect(rows.nth(1)).toContainText('Thing 4');

@@ -22,6 +22,13 @@ const selectToReview = (state) => selectConflicts(state).length + selectSync(sta
 
 const selectSyncSummary = createSelector([selectSync, selectUnsentFiles, selectToReview], summariseSync);
 
+// Home opens on the first page of a long pull, so a search may not yet see everything.
+const selectStillArriving = (state) => {
+  const { enabled, lastSyncAt, status, waiting } = selectSync(state);
+
+  return enabled && (!lastSyncAt || (status === 'waiting' && waiting === 0));
+};
+
 const selectWaiting = createSelector([selectRecords, selectSync, selectTransfers], (records, sync, transfers) => {
   const refused = new Set(sync.refused.map(({ id }) => id));
   const isWaiting = ({ id, unsent }) => !refused.has(id) && (unsent || OUTGOING.includes(transfers[id]?.state));
@@ -40,4 +47,4 @@ const findLosses = async () => {
   return Object.entries(everything ? { everything } : { changes, files, drafts, unchecked }).filter(([, some]) => some);
 };
 
-export { findLosses, selectConflicts, selectCopyOf, selectSyncSummary, selectWaiting };
+export { findLosses, selectConflicts, selectCopyOf, selectStillArriving, selectSyncSummary, selectWaiting };

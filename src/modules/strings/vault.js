@@ -255,6 +255,7 @@ const vault = {
   },
 
   search: {
+    arriving: 'Syncing has not finished, so more may turn up.',
     file: 'File',
     found: (shown, total) =>
       shown < total ? `The best ${shown} of ${number(total)} matches` : common.count(total, 'match', 'matches'),
