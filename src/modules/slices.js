@@ -20,4 +20,4 @@ const mapInSlices = async (list, task, onProgress) => {
   return results;
 };
 
-export { mapInSlices };
+export { breathe, mapInSlices };

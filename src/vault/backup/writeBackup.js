@@ -1,6 +1,7 @@
 import { FRAME, frameWriter } from './frames.js';
 import { toBytes, toHex } from '../../../protocol/bytes.js';
 import { MB } from '../../../protocol/limits.js';
+import { breathe } from '../../modules/slices.js';
 
 // Small, because encoding a part holds up the screen.
 const PART_CHARS = MB / 4;
@@ -36,6 +37,7 @@ const writeCopy = async (write, copy) => {
       if (chars < PART_CHARS) continue;
 
       await writePart(`[${part.join()}]`);
+      await breathe();
       [part, chars] = [[], 0];
     }
     await writePart(`[${part.join()}]`);
