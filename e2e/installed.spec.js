@@ -1,7 +1,7 @@
 import { cpSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, relative, sep } from 'node:path';
 
-import { expect, expectAccessible, installed, screenshot, signIn, synced, test } from './support/index.js';
+import { expect, expectAccessible, installed, signIn, synced, test } from './support/index.js';
 import { filesUnder } from '../scripts/lib/filesUnder.js';
 import { writeServiceWorker } from '../scripts/lib/installable.js';
 import { inRoot } from '../scripts/lib/shell.js';
@@ -86,7 +86,6 @@ test('a second tab takes over, and the first says so and can take it back', asyn
   await expect(first.getByText('Home Wi-Fi')).toHaveCount(0);
   await first.bringToFront();
   await expectAccessible(first);
-  await screenshot(first, 'another-tab');
 
   await first.getByRole('button', { name: elsewhere.action }).click();
 

@@ -1,7 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
-
-import { join } from 'node:path';
+import { expect } from '@playwright/test';
 
 // Resolves once every file of the app is cached, so that it can start with no network.
 const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
@@ -24,17 +22,4 @@ const axeFaults = async (page, rule) => {
 // For a state that the tour of every screen does not reach.
 const expectAccessible = async (page) => expect(await axeFaults(page)).toEqual([]);
 
-// Does nothing unless SCREENSHOTS names a folder, so that tests can mark the screens that are worth a look.
-const screenshot = async (page, name) => {
-  const folder = process.env.SCREENSHOTS;
-  if (!folder) return;
-
-  test.slow();
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
-    await page.screenshot({ animations: 'disabled', path: join(folder, `${name}-${colorScheme}.png`) });
-  }
-};
-
-export { axeFaults, expectAccessible, installed, screenshot, setOffline };
+export { axeFaults, expectAccessible, installed, setOffline };

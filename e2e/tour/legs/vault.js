@@ -1,7 +1,7 @@
 import { ITEMS, NAMES } from '../household.js';
 
 const vault = async ({ open, seed }) => {
-  const { box, search, seesHeading, tap, visit } = await open(await seed({ ...NAMES, items: ITEMS }));
+  const { box, page, search, seesHeading, tap, visit } = await open(await seed({ ...NAMES, items: ITEMS }));
 
   await visit('home', 'Pinned');
   await search('wa');
@@ -15,7 +15,10 @@ const vault = async ({ open, seed }) => {
   await visit('dates', 'Passport');
   await tap('Back', /^Home & Utilities/);
   await visit('category', 'Alarm');
-  await tap('Add item');
+  await tap('Move several');
+  await page.getByRole('checkbox', { name: 'Alarm' }).click();
+  await visit('category-move', 'Alarm');
+  await tap('Back', 'Add item');
   await visit('pickTemplate', 'Wi-Fi');
   await tap('Wi-Fi', 'Save');
   await visit('editItem-new', /^Give it a title/);

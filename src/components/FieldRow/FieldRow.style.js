@@ -14,7 +14,7 @@ const style = StyleSheet.create({
   },
   note: { paddingBottom: '$spaceS' },
   row: { paddingBottom: '$spaceXXS', paddingTop: '$spaceS + $spaceXXS' },
-  tools: { marginRight: '-1 * $spaceS' },
+  tools: { alignSelf: 'flex-start', marginRight: '-1 * $spaceS' },
 });
 
 export { style };
