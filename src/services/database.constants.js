@@ -1,9 +1,13 @@
 // A commit is on the disk before it resolves (iOS needs fullfsync for that), and deleted rows leave no trace.
-const SET_UP = `
-  PRAGMA journal_mode = TRUNCATE;
+const setUp = (journal) => `
+  PRAGMA journal_mode = ${journal};
   PRAGMA synchronous = FULL;
   PRAGMA fullfsync = ON;
   PRAGMA secure_delete = ON;
 `;
 
-export { SET_UP };
+// With a write-ahead log a commit waits for the disk once, not four times. It needs shared memory, which the web lacks.
+const SET_UP = setUp('WAL');
+const WEB_SET_UP = setUp('TRUNCATE');
+
+export { SET_UP, WEB_SET_UP };

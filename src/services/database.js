@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
-import { SET_UP } from './database.constants';
+import { SET_UP, WEB_SET_UP } from './database.constants';
 import { rethrowDiskFull } from './modules/diskFull';
 import { openAlone } from './soleUser';
 
@@ -8,7 +9,7 @@ let connecting;
 
 const connect = async () => {
   const connection = await openDatabaseAsync('vault.db');
-  await connection.execAsync(SET_UP);
+  await connection.execAsync(Platform.OS === 'web' ? WEB_SET_UP : SET_UP);
 
   return connection;
 };

@@ -18,6 +18,13 @@ const TABLES = ['device_key', 'meta', 'lazy', 'outbox', 'snapshot', 'envelopes']
 
 const marks = (count) => Array(count).fill('?').join(',');
 
+// Deleted rows linger until the write-ahead log is emptied. What was stored stands if this fails, and the next quiet
+// moment tries again. Call it inside `exclusive`.
+const emptyLog = (database) => database.exec('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
+
+// A whole table goes when access is lost or the device is wiped, and then nothing may linger.
+const isClearing = ([sql]) => /^DELETE FROM \w+$/.test(sql);
+
 const transact = async (database, statements) => {
   if (statements.length === 0) return;
 
@@ -30,6 +37,7 @@ const transact = async (database, statements) => {
     await database.exec('ROLLBACK').catch(() => {});
     throw /database or disk is full/.test(error.message) ? new VaultError('disk-full') : error;
   }
+  if (statements.some(isClearing)) await emptyLog(database);
 };
 
 const migrate = async (database) => {
@@ -62,4 +70,4 @@ const select = async (database, table, column, values) => {
 
 const clear = (table) => [`DELETE FROM ${table}`];
 
-export { clear, migrate, remove, select, TABLES, transact, upsert };
+export { clear, emptyLog, migrate, remove, select, TABLES, transact, upsert };

@@ -1,4 +1,4 @@
-import { transact } from './database.js';
+import { emptyLog, transact } from './database.js';
 import { readValues, storeValues } from './sealed.js';
 
 // Sealed values that never leave this device, such as drafts. A device with no identity has none.
@@ -7,8 +7,10 @@ const readLocal = (vault, name) =>
 
 const writeLocal = (vault, name, value) =>
   vault.exclusive(async () => {
-    if (vault.identity)
-      await transact(vault.ports.database, await storeValues(vault, 'lazy', [[`local/${name}`, value]]));
+    if (!vault.identity) return;
+
+    await transact(vault.ports.database, await storeValues(vault, 'lazy', [[`local/${name}`, value]]));
+    if (value === undefined) await emptyLog(vault.ports.database);
   });
 
 export { readLocal, writeLocal };

@@ -2,11 +2,12 @@ import { isConnected, maySend, pullAll, sendAll } from './rounds.js';
 import { LIMITS } from '../../../protocol/limits.js';
 import { checkAccount } from '../account/moving.js';
 import { transferAll } from '../files/transfers.js';
+import { emptyLog } from '../storage/database.js';
 import { refreshSnapshot } from '../storage/snapshot.js';
 
 const BACKOFF_MS = { first: 500, most: 60000 };
 const JOIN_POLL_MS = 2000;
-const SNAPSHOT_DELAY_MS = 2000;
+const QUIET_MS = 2000;
 // A slow link gets more time with each failure, up to this many times the usual.
 const MOST_PATIENCE = 16;
 
@@ -52,7 +53,13 @@ const createWorker = ({ clock }, task, delay = 0) => {
   return { kick, rest };
 };
 
-// Keeps the device in step by itself: one worker each for pulling, sending, files, the account and the snapshot.
+const whenQuiet = async (vault) => {
+  // Each page of a long pull would outdate the whole snapshot again.
+  if (!vault.meta.sync.behind) await refreshSnapshot(vault);
+  await vault.exclusive(() => vault.opened && emptyLog(vault.ports.database));
+};
+
+// Keeps the device in step by itself: one worker each for pulling, sending, files, the account and quiet moments.
 const startBackground = (vault) => {
   let [accountChecked, polled] = [false, false];
 
@@ -86,12 +93,7 @@ const startBackground = (vault) => {
 
       return isJoining ? JOIN_POLL_MS : undefined;
     }),
-    // Each page of a long pull would outdate the whole snapshot again.
-    createWorker(
-      vault.ports,
-      async () => void (vault.meta.sync.behind || (await refreshSnapshot(vault))),
-      SNAPSHOT_DELAY_MS,
-    ),
+    createWorker(vault.ports, () => whenQuiet(vault), QUIET_MS),
   ];
 
   const kick = () => vault.opened && workers.forEach((worker) => worker.kick());
