@@ -1,6 +1,6 @@
 import { browserStore } from './modules/browserStore';
 import { rethrowDiskFull } from './modules/diskFull';
-import { failure } from './modules/failure';
+import { failure } from '../modules/failure';
 import { apiAnswer, uploadHeaders } from './modules/uploads';
 
 const stored = browserStore('attachments');

@@ -1,6 +1,6 @@
 import { startInstalledApp } from './installation.web';
-import { failure } from './modules/failure';
 import { stopWarning, wouldLoseText } from './unload.web';
+import { failure } from '../modules/failure';
 
 const LOCK = 'household-database';
 const GAVE_WAY = 'gave-way';
@@ -20,7 +20,7 @@ const reload = () => new Promise(() => location.reload());
 const elsewhere = (cause) => {
   told = true;
 
-  return failure('elsewhere', cause);
+  return failure('elsewhere', { cause });
 };
 
 const giveWay = ({ data }) => {

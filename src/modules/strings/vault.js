@@ -1,4 +1,5 @@
 import { common } from './common.js';
+import { itemForm } from './itemForm.js';
 
 const number = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 
@@ -97,71 +98,7 @@ const vault = {
     },
   },
 
-  form: {
-    aboutHint: 'For example, Mum or the cabin',
-    aboutLabel: 'Who or what it is about',
-    addField: 'Add a field',
-    addThisField: 'Add field',
-    category: 'Category',
-    conflict: 'Someone else changed this too. Your version was kept as a conflict copy.',
-    draftBack: 'Your unsaved draft is back.',
-    draftFailed: 'Your draft could not be stored. Save before you leave the app.',
-    editTitle: 'Edit item',
-    example: (text) => `For example, ${text}`,
-    fieldKind: 'Kind of field',
-    fieldName: 'Field name',
-    fix: 'Check the fields marked in red.',
-    generate: (label) => `Generate ${label}`,
-    kinds: {
-      text: 'Text',
-      password: 'Password',
-      phone: 'Phone',
-      code: 'Code or reference',
-      pin: 'PIN',
-      expiry: 'Expiry or renewal date',
-      date: 'Date',
-      email: 'Email',
-      url: 'Website',
-      address: 'Address',
-      number: 'Number',
-      amount: 'Amount',
-      long: 'Longer text',
-      list: 'List',
-      steps: 'Steps',
-    },
-    lines: { list: 'One on each line', steps: 'One step on each line' },
-    menu: {
-      down: 'Move down',
-      generate: 'Generate',
-      kind: 'Change its kind',
-      open: 'Stop hiding it',
-      remove: 'Remove',
-      rename: 'Rename',
-      secret: 'Make it secret',
-      secretText: 'Hidden until tapped, and left out of search',
-      up: 'Move up',
-    },
-    more: 'More fields',
-    options: (label) => `Options for ${label}`,
-    photo: 'A photo helps someone who has never seen it.',
-    removeText: 'What you typed in it goes too.',
-    removeTitle: (label) => `Remove ${label}?`,
-    secret: 'Secret',
-    title: 'Title',
-    unsaved: (problem) => `Not saved. ${problem}`,
-  },
-
-  generator: {
-    again: 'Another',
-    failed: 'The word list did not load. Try again, or choose a password.',
-    length: (size, style) => `${size} ${{ passphrase: 'words', password: 'characters', pin: 'digits' }[style]}`,
-    longer: 'Longer',
-    shorter: 'Shorter',
-    style: 'Style',
-    styles: { passphrase: 'Passphrase', password: 'Password', pin: 'PIN' },
-    title: 'Generate',
-    use: 'Use this',
-  },
+  ...itemForm,
 
   history: {
     changed: (labels) => (labels.length ? `Changed ${list(labels)}` : 'Rearranged'),

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
-import { failure } from './failure';
+import { failure } from '../../modules/failure';
 import { TEXT } from '../../modules/strings';
 
 const PICTURES = { mediaTypes: ['images'] };

@@ -1,5 +1,5 @@
-import { failure } from './failure';
 import { HEADER } from '../../../protocol/api';
+import { failure } from '../../modules/failure';
 
 const uploadHeaders = (headers) => ({ ...headers, 'content-type': 'application/octet-stream' });
 

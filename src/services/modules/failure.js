@@ -1,3 +1,0 @@
-const failure = (reason, cause) => Object.assign(new Error(reason, { cause }), { reason });
-
-export { failure };
