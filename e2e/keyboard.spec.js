@@ -92,6 +92,14 @@ test('a focused field stays in sight when the keyboard opens, and a toast keeps 
   expect((await box('Emergency phone').boundingBox()).y).toBeGreaterThan(HEADER);
   await expect(button('Save')).toBeInViewport({ ratio: 1 });
 
+  await box('Notes').fill('A long note\n'.repeat(60));
+  await box('Title').focus();
+  await box('Notes').click({ position: { x: 1, y: 12 } });
+  await page.keyboard.type('First\nSecond\n');
+  await expect(box('Notes')).toHaveValue(/^First\nSecond\nA long note/);
+  await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
+  expect((await box('Notes').boundingBox()).y).toBeGreaterThan(0);
+
   await tap('Add a field');
   await sees('Kind of field');
   await expect(box('Field name')).toBeInViewport({ ratio: 1 });

@@ -17,13 +17,17 @@ const Scroller = ({ children, inset = 0, scrollRef, ...others }) => {
 
   const rows = useMemo(() => {
     // Rows ask from top to bottom, so of several new errors the first is the one that is shown.
-    const reveal = async (row) => {
+    const reveal = async (row, { typing } = {}) => {
       const view = ref.current?.getNativeScrollRef();
       if (revealing.current || !view) return;
 
       revealing.current = true;
       const [sight, target] = await Promise.all([view, row].map(frameOf));
       revealing.current = false;
+
+      // Of a row that cannot fit, a browser shows the caret's line, which may be far from the row's end.
+      const fits = target.bottom - target.top <= sight.bottom - sight.top - inset;
+      if (typing && !fits && Platform.OS === 'web') return;
 
       const below = target.bottom - sight.bottom;
       const above = Math.min(0, target.top - sight.top - inset);
@@ -33,7 +37,7 @@ const Scroller = ({ children, inset = 0, scrollRef, ...others }) => {
 
     const follow = (row) => {
       followed.current = row;
-      reveal(row);
+      reveal(row, { typing: true });
 
       return () => {
         if (followed.current === row) followed.current = undefined;
@@ -43,7 +47,7 @@ const Scroller = ({ children, inset = 0, scrollRef, ...others }) => {
     return { follow, reveal };
   }, [inset, ref]);
 
-  const handleLayout = () => followed.current && rows.reveal(followed.current);
+  const handleLayout = () => followed.current && rows.reveal(followed.current, { typing: true });
 
   const handleScroll = ({ nativeEvent }) => {
     offset.current = nativeEvent.contentOffset.y;

@@ -16,7 +16,7 @@ const useInSight = ({ focused, invalid }) => {
   useEffect(() => (focused ? follow?.(ref.current) : undefined), [focused, follow]);
 
   const handleLayout = ({ nativeEvent: { layout } }) => {
-    if (layout.height !== height.current) reveal?.(ref.current);
+    if (layout.height !== height.current) reveal?.(ref.current, { typing: true });
     height.current = layout.height;
   };
 
