@@ -124,4 +124,4 @@ const REQUEST = {
   receipt: z.object({ store: z.enum(['apple', 'google', 'test']), productId: text(200), token: text(20000) }),
 };
 
-export { email, entryBody, envelope, id, name, REQUEST, signedEntry };
+export { email, entryBody, id, name, REQUEST, signedEntry };
