@@ -88,6 +88,26 @@ describe('a file that only one phone has', () => {
   });
 });
 
+test('an item whose move is refused stays in view, and what was typed after the move stays off the server', async () => {
+  const admin = await createAdmin(await startServer());
+  const adult = await addMember(admin, 'adult');
+  const [home, closed] = [categoryId(admin), categoryId(admin, 'financial_legal')];
+  const id = await addItem(admin, 'Safe');
+  await syncAll(admin, adult);
+
+  await adult.apply([{ category: closed, id, type: 'move' }]);
+  await editItem(adult, id, { notes: 'Code 1234' });
+  await admin.setAccess({ access: { [closed]: { adult: 'none' } } });
+  await syncAll(adult, admin);
+
+  expect(adult.getRecords()[id]).toMatchObject({ category: home, data: { notes: 'Code 1234' }, unsent: true });
+  expect(adult.getState().sync.refused).toMatchObject([{ data: { title: 'Safe' }, id, reason: 'access' }]);
+  expect(admin.getRecords()[id].data.notes).toBeUndefined();
+
+  await adult.discard(id);
+  expect(adult.getRecords()[id]).toMatchObject({ category: home, data: admin.getRecords()[id].data });
+});
+
 test('emptying the Trash spares what someone restored while the question was open', async () => {
   const { first, second } = await twoDevices();
   const id = await addItem(first, 'Valve');

@@ -38,6 +38,16 @@ const barrier = (writes, family, { hasKey, head, member, pending }) => {
   }
 };
 
+// A record whose move to a closed category is held up stays in view where it was.
+const inSight = (copy, sendable, { head, member, syncing }) => {
+  const { category } =
+    [copy, sendable?.state !== 'moved' && sendable].find(
+      (place) => place && head && canSee(head, member, place.category),
+    ) ?? {};
+
+  return category && { ...copy, category, unsent: syncing };
+};
+
 /**
  * Runs a family's waiting steps over what the server holds. Pure, so a pull rebases the outbox by running it again.
  *
@@ -99,12 +109,7 @@ const fold = (root, queue, held, rules) => {
   queue.forEach(take);
 
   result.writes = [...changed(sendable, held).values()];
-  result.shown = new Map(
-    [...changed(shown, held)].map(([id, copy]) => [
-      id,
-      rules.head && canSee(rules.head, rules.member, copy.category) ? { ...copy, unsent: rules.syncing } : undefined,
-    ]),
-  );
+  result.shown = new Map([...changed(shown, held)].map(([id, copy]) => [id, inSight(copy, sendable.get(id), rules)]));
 
   return result;
 };

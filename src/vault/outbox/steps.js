@@ -95,7 +95,6 @@ export {
   advance,
   beside,
   carriesContent,
-  childrenOf,
   contentOf,
   COPIED,
   hasUnseenChild,
