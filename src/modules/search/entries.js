@@ -7,11 +7,11 @@ import { mapInSlices } from '../slices.js';
 const templateWords = memoByIdentity(({ name, words }) => fold(` ${name} ${words}`));
 
 // "Stopcock" belongs to a shutoff that mentions water, or that does not say what it shuts off.
-const relatedWords = (related, text) => {
+const relatedWords = ({ assumesRelated, related }, text) => {
   const topics = Object.keys(related);
   const mentioned = topics.filter((topic) => text.includes(topic));
 
-  return (mentioned.length ? mentioned : topics).map((topic) => ` ${related[topic]}`).join('');
+  return (mentioned.length || !assumesRelated ? mentioned : topics).map((topic) => ` ${related[topic]}`).join('');
 };
 
 // A secret's value never enters an entry, so nothing later can match or show it. Each word follows a space.
@@ -28,7 +28,7 @@ const entryOf = memoByIdentity((record) => {
   const title = ` ${fold(titleOf(record))}`;
   const body = fold(text);
   const words = template.related
-    ? templateWords(template) + relatedWords(template.related, title + body)
+    ? templateWords(template) + relatedWords(template, title + body)
     : templateWords(template);
 
   return { body, record, title, words };

@@ -9,6 +9,7 @@ const health = [
     categories: ['services', 'emergency_medical'],
     example: 'Plumber',
     words: 'person telephone call',
+    related: { paediatric: 'doctor', pediatric: 'doctor', physician: 'doctor' },
     fields: [
       field('relation', 'Relation or trade'),
       field('phone', 'Phone', 'phone'),

@@ -40,6 +40,7 @@ const home = [
       gas: 'smell leak meter',
       water: 'stopcock stop tap burst pipe leak flood',
     },
+    assumesRelated: true,
     invitesPhoto: true,
     fields: [
       choice('utility', 'Utility', ['Water', 'Gas', 'Electricity']),

@@ -44,6 +44,12 @@ test.each([
   expect(reason(query)).toBe(why);
 });
 
+test('"doctor" finds a pediatrician, and no other contact', () => {
+  const records = byId(item('contact', 'Pediatrician'), item('contact', 'Plumber'));
+
+  expect(find('doctor', records)).toEqual(['Pediatrician']);
+});
+
 test('V4: case and accents are ignored, in composed and decomposed form', () => {
   for (const form of ['NFC', 'NFD']) {
     const title = 'Überlauf café'.normalize(form);
