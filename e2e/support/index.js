@@ -93,7 +93,7 @@ const test = base.extend({
 });
 
 export { expect } from '@playwright/test';
-export { synced, until } from '../../test/household.js';
+export { synced } from '../../test/household.js';
 export * from '../../test/seed.js';
 export * from './page.js';
 export { newEmail, signIn, test };
