@@ -6,8 +6,12 @@ import { sealCopy } from '../records/envelope.js';
 import { withHistory } from '../records/history.js';
 import { currentRow, rowIn, tombstone } from '../records/rows.js';
 
-// Sending goes on behind whatever the user is doing, so it takes short turns.
-const PUSH_BATCH = 80;
+// Sending goes on behind whatever the user is doing, so it takes short turns. Each also costs one pass over the whole
+// vault, so a very large vault takes longer turns instead of more.
+const BATCH = { least: 80, turns: 64 };
+
+const batchSize = ({ shown }) =>
+  Math.min(Math.max(BATCH.least, Math.ceil(shown.size / BATCH.turns)), LIMITS.operations);
 
 // A family's changed copies, and a "moved" row wherever one of them no longer is.
 const rowsFor = (vault, copy) => {
@@ -49,7 +53,7 @@ const waitingOperations = async (vault) => {
   const folds = [];
   for (const [root, fold] of vault.folds) {
     if (fold.ready.length > 0 && vault.status.waits.get(root)?.fold !== fold) folds.push([root, fold]);
-    if (folds.length === PUSH_BATCH) break;
+    if (folds.length === batchSize(vault)) break;
   }
 
   const copies = await withHistory(
@@ -87,7 +91,7 @@ const rotationOperations = async (vault) => {
   const rows = isAdmin(head, identity.member) ? [...vault.held.values()].flat().filter(isOld) : [];
   Object.assign(status, { rotating: rows.length, rotationDue: rows.length > 0 });
 
-  const batch = rows.slice(0, PUSH_BATCH);
+  const batch = rows.slice(0, batchSize(vault));
   const copies = await withHistory(
     vault,
     batch.map((row) => (row === currentRow(vault.held.get(row.id)) ? row : { ...row, history: [] })),
