@@ -226,5 +226,8 @@ test('V12: data without its key asks for the phrase, and is all there afterwards
   await server.stop();
   await field(page, 'Recovery phrase').fill(admin.phrase.join(' '));
   await press(page, 'Open my vault');
+  // The data may be another phone's, so its session is not used.
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await press(page, 'Back to my vault');
   await expect(page.getByText('Spare key')).toBeVisible();
 });

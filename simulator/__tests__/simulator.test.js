@@ -10,7 +10,9 @@ const expectClean = async (seed, options) => {
   expect(faults.size).toBeGreaterThan(2);
 };
 
-test.each([1, 2, 12, 15, 495, 742, 777, 833])('seed %i converges and loses nothing', (seed) => expectClean(seed), 180000);
+const SEEDS = [1, 2, 12, 15, 495, 742, 777, 833];
+
+test.each(SEEDS)('seed %i converges and loses nothing', (seed) => expectClean(seed), 180000);
 
 (databaseUrl ? test : test.skip)(
   'a seed also runs clean on PostgreSQL (needs TEST_DATABASE_URL)',
