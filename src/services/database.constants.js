@@ -7,7 +7,8 @@ const setUp = (journal) => `
 `;
 
 // With a write-ahead log a commit waits for the disk once, not four times. It needs shared memory, which the web lacks.
-const SET_UP = setUp('WAL');
+// The engine empties the log when things are quiet, so a first sync need not stop to do that until it reaches 32 MB.
+const SET_UP = `${setUp('WAL')} PRAGMA wal_autocheckpoint = 8000;`;
 const WEB_SET_UP = setUp('TRUNCATE');
 
 export { SET_UP, WEB_SET_UP };
