@@ -14,6 +14,7 @@ const createContext = ({ blobs, codes, database, now = () => Date.now(), report 
   db: database.db,
   heads: new BoundedMap(5000),
   now,
+  pushQueues: new Map(),
   report,
   settings,
   stores: { ...stores, test: settings.publicUrl ? undefined : testStore },

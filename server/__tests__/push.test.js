@@ -84,6 +84,34 @@ onEachDatabase((open) => {
     expect(await teen.write(edit(list))).toEqual(accepted);
   });
 
+  test('pushes that arrive together are each judged by their own sender, and a refused one stops no other', async () => {
+    const family = await createFamily(await open());
+    const { admin, create, edit } = family;
+    const [adult, teen, former] = [await family.add('adult'), await family.add('teen'), await family.add('adult')];
+    await family.commit(admin, 'POST /roster', family.removing(former));
+    const item = create();
+    await admin.write(item);
+
+    const [added, rivals] = [create(), [edit(item), edit(item)]];
+    const send = (person, write, seen) => person.call('POST /sync', { operations: [{ writes: [write] }], seen });
+    const answers = await Promise.all([
+      send(former, create()),
+      send(teen, create()),
+      send(admin, create(), '1.0000000000000000'),
+      send(adult, added),
+      send(admin, rivals[0]),
+      send(adult, rivals[1]),
+    ]);
+    const outcomes = answers.map(({ reason, results }) => reason ?? results[0].reason ?? 'stored');
+
+    expect(outcomes.slice(0, 4)).toEqual(['removed', 'access', 'reset', 'stored']);
+    expect(outcomes.slice(4).sort()).toEqual(['stale', 'stored']);
+    expect((await admin.pull()).records.map(({ writeId }) => writeId).sort()).toEqual(
+      [added, rivals[outcomes[4] === 'stored' ? 0 : 1]].map(({ envelope }) => envelope.writeId).sort(),
+    );
+    expect((await send(adult, create(), answers[3].mark)).results).toEqual([accepted]);
+  });
+
   test('after a rotation only the newest key is taken, and a re-encryption disturbs no edit', async () => {
     const server = await open();
     const family = await createFamily(server);

@@ -1,79 +1,57 @@
+import { applyPushes } from './applyPushes.js';
 import { markOf, requireSeen } from './commits.js';
-import { isReencryption, judge } from './judge.js';
-import { loadSummaries, saveRows, toRow } from './rows.js';
-import { RowSet } from './RowSet.js';
-import { REFUSALS } from '../../protocol/api.js';
-import { planAt, PLANS } from '../../protocol/limits.js';
-import { freeBlobs } from '../blobs/litter.js';
-import { changeAsMember } from '../households/change.js';
+import { toRow } from './rows.js';
+import { requireMember } from '../households/access.js';
+import { changeHousehold } from '../households/change.js';
 
-const unique = (values) => [...new Set(values)].filter(Boolean);
-
-// The written ids, their parents, and the children of whatever stops being live.
-const loadTouched = async (db, household, rows) => {
-  const ids = unique(rows.flatMap(({ id, parent }) => [id, parent]));
-  const leaving = unique(rows.map(({ id, parent, state }) => !parent && state !== 'live' && id));
-
-  return new RowSet([
-    ...(await loadSummaries(db, household, 'id', ids)),
-    ...(await loadSummaries(db, household, 'parent', leaving)),
-  ]);
-};
-
-const applyOperations = async ({ now, settings }, change, member, operations) => {
-  const { db, head, household, nextSeq } = change;
-  const rows = operations.flatMap(({ writes }) => writes.map(({ row }) => row));
-  const before = await loadTouched(db, household.id, rows);
-  const at = now();
-  const plan = PLANS[planAt(household.premiumUntil, at)];
-  const written = new Map();
-  let dropsBlob = false;
-
-  const results = operations.map((operation) => {
-    const { attachments, bytes, items } = household;
-    const { changes, reason, total, totals } = judge(operation, {
-      before,
-      head,
-      member,
-      plan,
-      storageBytes: settings.storageBytes,
-      totals: { attachments, bytes, items },
-    });
-    if (reason) return { reason, status: REFUSALS[reason], total };
-
-    for (const write of changes) {
-      const { row } = write;
-
-      row.at = isReencryption(write) ? write.old.at : at;
-      row.seq = nextSeq();
-      before.put(row);
-      written.set(row.id + row.category, row);
-      dropsBlob ||= Boolean(write.old?.blobHash) && write.old.blobHash !== row.blobHash;
+// A push that is refused keeps its `error`, and holds up no other.
+const storePushes = async (context, change, pushes) => {
+  for (const push of pushes) {
+    try {
+      await requireMember(change.db, change, push.member);
+      await requireSeen(change.db, change.household, push.seen);
+    } catch (error) {
+      push.error = error;
     }
-    Object.assign(household, totals);
+  }
 
-    return { seq: Math.max(...operation.writes.map(({ row }) => before.get(row.id, row.category).seq)) };
-  });
+  const admitted = pushes.filter(({ error }) => !error);
+  if (admitted.length > 0) await applyPushes(context, change, admitted);
 
-  await saveRows(db, [...written.values()]);
-  if (dropsBlob) await freeBlobs(change);
-
-  return results;
+  return change.household;
 };
 
-const push = async (context, call) => {
-  const operations = call.input.operations.map(({ exempt, writes }) => ({
+// Pushes that wait for the same household's lock take it together, and become one commit.
+const queueFor = (context, id) => {
+  const { pushQueues } = context;
+  if (pushQueues.has(id)) return pushQueues.get(id);
+
+  const queue = { pushes: [] };
+  const close = () => pushQueues.get(id) === queue && pushQueues.delete(id);
+
+  pushQueues.set(id, queue);
+  queue.stored = changeHousehold(
+    context,
+    id,
+    (change) => (close(), storePushes(context, change, queue.pushes)),
+  ).finally(close);
+
+  return queue;
+};
+
+const push = async (context, { household: id, input, member }) => {
+  const operations = input.operations.map(({ exempt, writes }) => ({
     exempt,
-    writes: writes.map(({ base, envelope }) => ({ base, row: toRow(call.household, envelope) })),
+    writes: writes.map(({ base, envelope }) => ({ base, row: toRow(id, envelope) })),
   }));
+  const own = { member, operations, seen: input.seen };
+  const queue = queueFor(context, id);
 
-  const { household, results } = await changeAsMember(context, call, async (change) => {
-    await requireSeen(change.db, change.household, call.input.seen);
+  queue.pushes.push(own);
+  const household = await queue.stored;
+  if (own.error) throw own.error;
 
-    return { household: change.household, results: await applyOperations(context, change, call.member, operations) };
-  });
-
-  return { mark: markOf(household), now: context.now(), results };
+  return { mark: markOf(household), now: context.now(), results: own.results };
 };
 
 export { push };

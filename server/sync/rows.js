@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { chunks } from '../database/chunks.js';
-import { prepared } from '../database/prepared.js';
+import { prepared, shortcuts } from '../database/prepared.js';
 
 // What the writer chose, apart from the key and the ciphertext.
 const HEADER = ['format', 'category', 'kind', 'id', 'parent', 'version', 'writeId', 'state', 'blobSize', 'blobHash'];
@@ -38,14 +38,22 @@ const AS_JSON = sql`'{"format":' || format || ',"category":"' || category || '",
   || ',"seq":' || seq || ',"at":' || at || ',"body":"' || body || '"}'`.as('json');
 
 const summaries = (db, household) => db.selectFrom('records').select(SUMMARY).where('household', '=', household);
-const findById = prepared((db, { household, id }) => summaries(db, household).where('id', '=', id));
+const findBy = (column) => prepared((db, { household, value }) => summaries(db, household).where(column, '=', value));
+const FIND_BY = { id: findBy('id'), parent: findBy('parent') };
+
+// With no network to cross, a prepared statement for each row takes less time than building one for them all.
+const batchesFor = (db, list) => (shortcuts.has(db) ? list.map((one) => [one]) : chunks(list));
 
 // Rows without their ciphertext, whose `column` has one of these values.
 const loadSummaries = async (db, household, column, values) => {
-  if (column === 'id' && values.length === 1) return findById(db, { household, id: values[0] });
-
   const pages = [];
-  for (const chunk of chunks(values)) pages.push(await summaries(db, household).where(column, 'in', chunk).execute());
+  for (const chunk of batchesFor(db, values)) {
+    pages.push(
+      await (chunk.length === 1
+        ? FIND_BY[column](db, { household, value: chunk[0] })
+        : summaries(db, household).where(column, 'in', chunk).execute()),
+    );
+  }
 
   return pages.flat();
 };
@@ -72,7 +80,7 @@ const upsertOne = prepared((db, row) =>
 );
 
 const saveRows = async (db, rows) => {
-  for (const chunk of chunks(rows)) {
+  for (const chunk of batchesFor(db, rows)) {
     await (chunk.length === 1 ? upsertOne(db, chunk[0]) : upsert(db, chunk).execute());
   }
 };
