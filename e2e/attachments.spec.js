@@ -67,7 +67,7 @@ const inkOn = async (page, number) => {
 };
 
 const attachmentsOf = ({ vault }) =>
-  Object.values(vault.getRecords()).filter(({ kind, state }) => kind === 'attachment' && state === 'live');
+  vault.getRecords().filter(({ kind, state }) => kind === 'attachment' && state === 'live');
 
 // Everything that the browser keeps for the app, bar the app's own files, as one text.
 const storedBy = (page) =>

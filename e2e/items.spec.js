@@ -5,7 +5,7 @@ import { shiftDay, today } from '../src/modules/days.js';
 const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
 
 const dataOf = async ({ vault }, title) => {
-  const find = () => Object.values(vault.getRecords()).find(({ data }) => data?.title === title)?.data;
+  const find = () => vault.getRecords().find(({ data }) => data?.title === title)?.data;
   await expect.poll(find).toBeDefined();
 
   return find();

@@ -19,7 +19,7 @@ const choose = async (page, label, option) => {
 };
 
 const liveRecords = (vault, kind) =>
-  Object.values(vault.getRecords()).filter((record) => record.kind === kind && record.state === 'live');
+  vault.getRecords().filter((record) => record.kind === kind && record.state === 'live');
 
 test('acceptance 7, acceptance 8: a payment keeps its day, is paid once, and is announced on Home', async ({
   openPhone,

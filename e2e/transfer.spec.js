@@ -79,7 +79,7 @@ test('a backup restores every item and file in a fresh profile, with the server 
   const zip = unzipSync(await save(page));
   const { records } = JSON.parse(strFromU8(zip['household.json']));
   const byId = (list) => Object.fromEntries(list.map(({ category, data, id }) => [id, { category, data }]));
-  const seeded = Object.values(alex.vault.getRecords()).filter(({ kind }) => !['name', 'tick'].includes(kind));
+  const seeded = alex.vault.getRecords().filter(({ kind }) => !['name', 'tick'].includes(kind));
 
   expect(byId(records)).toEqual(byId(seeded));
   for (const [id, bytes] of files) expect(bytes.equals(zip[records.find((each) => each.id === id).file])).toBe(true);
@@ -116,7 +116,7 @@ test('I3: a spreadsheet is previewed, corrected, imported once and undone, offli
   await expect(button(page, 'Nothing new to import')).toBeDisabled();
   await button(page, /^Back$/).click();
 
-  const titles = () => Object.values(alex.vault.getRecords()).flatMap(({ data }) => data.title ?? []);
+  const titles = () => alex.vault.getRecords().flatMap(({ data }) => data.title ?? []);
   await setOffline(page, false);
   await expect.poll(() => titles().sort()).toEqual(['Café Wi-Fi', 'Plumber']);
 

@@ -8,7 +8,8 @@ const editable = ({ device }) =>
 
 // In the order of their tokens, which is the same in every run of a seed.
 const shown = ({ device }, wanted) =>
-  Object.values(device.getRecords())
+  device
+    .getRecords()
     .filter((record) => record.data && wanted(record))
     .sort((a, b) => `${tokenOf(a)}${a.id}`.localeCompare(`${tokenOf(b)}${b.id}`));
 

@@ -56,7 +56,7 @@ const createModel = () => {
     const categories = phone.device.getState().household?.categories.map(({ id }) => id) ?? [];
     assert(!model.leak, model.leak);
 
-    for (const record of Object.values(phone.device.getRecords())) {
+    for (const record of phone.device.getRecords()) {
       const places = saves.get(tokenOf(record))?.places;
       assert(categories.includes(record.category), `${phone.name} shows a record of a closed category`);
       assert(!places || places.has(record.category), `${tokenOf(record)} is in a category where nobody put it`);

@@ -8,7 +8,7 @@ const ROUNDS = 8;
 
 const stateOf = ({ device }) => device.getState();
 
-const recordsOf = ({ device }) => Object.values(device.getRecords());
+const recordsOf = ({ device }) => device.getRecords();
 
 const summary = (phone) =>
   recordsOf(phone)
@@ -130,7 +130,7 @@ const checkIntents = ({ model }, fresh) => {
     const [checklist, entry] = name.split('/');
     const tick = recordsOf(fresh).find(({ data, parent }) => parent === checklist && data.entry === entry);
     assert(
-      done === undefined || !fresh.device.getRecords()[checklist] || tick?.data.done === done,
+      done === undefined || !fresh.device.getRecord(checklist) || tick?.data.done === done,
       `the tick ${name} was lost`,
     );
   }

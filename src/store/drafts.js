@@ -10,7 +10,7 @@ const read = async () => (await vault.readLocal(NAME)) ?? {};
 
 // A new item that exists was saved just before the app was killed. A category that was taken away shows nothing.
 const isOpen = ({ category, id, isNew }) => {
-  const record = vault.getRecords()[id];
+  const record = vault.getRecord(id);
 
   return isNew
     ? !record

@@ -14,9 +14,9 @@ const exposureName = (member) => `exposed/${member}`;
 const removeMember = async (member) => {
   await vault.syncNow();
   const open = vault.getState().household.categories.filter(({ readers }) => readers.includes(member));
-  const items = Object.values(vault.getRecords()).filter(
-    ({ category, kind }) => kind === 'item' && open.some(({ id }) => id === category),
-  );
+  const items = vault
+    .getRecords()
+    .filter(({ category, kind }) => kind === 'item' && open.some(({ id }) => id === category));
 
   await vault.removeMember(member);
   await vault.writeLocal(

@@ -24,7 +24,7 @@ const roomForAttachments = () => {
   return limits.attachments - totals.attachments;
 };
 
-const attachmentChanges = (draft, item) => changesOf(draft, item, vault.getRecords());
+const attachmentChanges = (draft, item) => changesOf(draft, item, vault.getRecord);
 
 // Frees the encrypted files of changes that will never be saved.
 const unstageAll = (changes) => Promise.all(changes.map(({ file }) => file && vault.unstageFile(file)));

@@ -14,7 +14,7 @@ const groupRecords = lruMemoize((records) => {
   const groups = new Map();
   const file = (key, record) => (groups.get(key) ?? groups.set(key, []).get(key)).push(record);
 
-  for (const record of Object.values(records)) {
+  for (const record of records) {
     const live = record.state === 'live';
 
     file(live ? record.kind : TRASH, record);
@@ -26,9 +26,16 @@ const groupRecords = lruMemoize((records) => {
   return (lastGroups = groups);
 });
 
+const indexRecords = lruMemoize((records) => {
+  const index = new Map();
+  records.forEach((record) => index.set(record.id, record));
+
+  return index;
+});
+
 const selectRecords = (state) => state.view.records;
 
-const selectRecord = (state, id) => selectRecords(state)[id];
+const selectRecord = (state, id) => indexRecords(selectRecords(state)).get(id);
 
 const selectGroup = (state, key) => groupRecords(selectRecords(state)).get(key) ?? NONE;
 

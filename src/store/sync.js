@@ -33,7 +33,7 @@ const selectWaiting = createSelector([selectRecords, selectSync, selectTransfers
   const refused = new Set(sync.refused.map(({ id }) => id));
   const isWaiting = ({ id, unsent }) => !refused.has(id) && (unsent || OUTGOING.includes(transfers[id]?.state));
 
-  return sync.enabled ? Object.values(records).filter(isWaiting) : [];
+  return sync.enabled ? records.filter(isWaiting) : [];
 });
 
 // Sends what it can, and gives what signing out would still lose, as [what, how many] pairs.

@@ -6,11 +6,11 @@ import { selectSetting, setSetting } from './settings';
 import { isBackupStale } from '../modules/backupFile';
 
 const selectReadable = createSelector([selectRecords], (records) =>
-  Object.values(records).filter(({ locked, state }) => state === 'live' && !locked),
+  records.filter(({ locked, state }) => state === 'live' && !locked),
 );
 
 const selectChangedAt = createSelector([selectRecords], (records) =>
-  Object.values(records).reduce((latest, { at = 0, kind }) => (kind === 'name' ? latest : Math.max(latest, at)), 0),
+  records.reduce((latest, { at = 0 }) => Math.max(latest, at), 0),
 );
 
 // Settings outlive a sign-out, so the date names its household.

@@ -49,12 +49,13 @@ const emptyData = () => ({
   identity: null,
   importedKeys: new Map(),
   meta: EMPTY_META,
-  names: {},
+  // The shown records that name the household and its categories, by id.
+  names: new Map(),
   // Steps that wait to be sent, by the id of the record at the root of their family.
   queues: new Map(),
-  records: {},
+  records: [],
   refusals: new Map(),
-  // What the user sees, by id. `records` and `names` are immutable copies of it.
+  // All other records that the user sees, by id. `records` is an immutable list of them.
   shown: new Map(),
   stamp: 0,
   successor: null,

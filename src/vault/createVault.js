@@ -103,6 +103,8 @@ const createVault = (ports, { manual = false } = {}) => {
       background?.rest();
     },
 
+    getRecord: (id) => vault.shown.get(id),
+
     getRecords: () => vault.published.records,
 
     getState: () => vault.published.state,

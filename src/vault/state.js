@@ -28,7 +28,7 @@ const householdOf = ({ identity, meta, names }) => {
   const head = intendedHead(meta);
   if (!head) return null;
 
-  const { name = '', order = [] } = names[householdCategory(head)]?.data ?? {};
+  const { name = '', order = [] } = names.get(householdCategory(head))?.data ?? {};
   const members = Object.keys(head.members);
   const place = ({ id, kind }) =>
     order.includes(id) ? order.indexOf(id) : order.length + CATEGORY_KINDS.indexOf(kind);
@@ -41,7 +41,7 @@ const householdOf = ({ identity, meta, names }) => {
         id,
         kind: head.categories[id].kind,
         level: levelOf(head, identity.member, id),
-        name: names[id]?.data?.name,
+        name: names.get(id)?.data?.name,
         readers: members.filter((member) => canSee(head, member, id)),
       }))
       .sort((a, b) => place(a) - place(b)),

@@ -49,7 +49,7 @@ const indexOf = ({ day, household, paths, records }) => {
 // Gives `missing`, the names of the files that this device could not get, and `locked`, the records that did not open.
 const writeArchive = async (vault, sink, { day, onProgress }) => {
   const { household } = vault.getState();
-  const live = Object.values(vault.getRecords()).filter(({ state }) => state === 'live');
+  const live = vault.getRecords().filter(({ state }) => state === 'live');
   const records = live.filter(({ locked }) => !locked);
   const attachments = records.filter(({ kind }) => kind === 'attachment');
 

@@ -19,9 +19,9 @@ const afterChanges = (saved, draft) => [
 ];
 
 // A change that events have overtaken, such as renaming what someone else has deleted, must not block the save.
-const changesOf = (draft, parent, records) =>
+const changesOf = (draft, parent, recordOf) =>
   draft
-    .filter(({ id, type }) => (type === 'create' ? !records[id] : records[id]?.state === 'live'))
+    .filter(({ id, type }) => (type === 'create' ? !recordOf(id) : recordOf(id)?.state === 'live'))
     .map((change) => (change.type === 'create' ? { ...change, parent } : change));
 
 export { afterChanges, changesOf, withChange };

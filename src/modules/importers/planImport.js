@@ -30,7 +30,7 @@ const placeOf = ({ category, parent }, household, chosen) => {
 // Each imported record remembers its `origin`, so it is known again even after it has been edited or moved.
 const planImport = ({ entries, skipped }, { chosen, household, plan, records }) => {
   const held = new Map();
-  for (const { data, id, state } of Object.values(records)) {
+  for (const { data, id, state } of records) {
     if (state === 'live') held.set(id, id).set(data?.origin ?? id, id);
   }
 

@@ -75,7 +75,7 @@ const runImport = async (vault, { files, fresh, ids: held, name, onProgress }) =
 // The records of the last import that are still in the vault, or undefined.
 const lastImport = async (vault) => {
   const { marks = {}, name } = (await vault.readLocal(LAST_IMPORT)) ?? {};
-  const records = Object.values(vault.getRecords()).filter(({ id, state }) => marks[id] && state === 'live');
+  const records = vault.getRecords().filter(({ id, state }) => marks[id] && state === 'live');
 
   return records.length ? { marks, name, records } : undefined;
 };
@@ -84,7 +84,8 @@ const lastImport = async (vault) => {
 const undoImport = async (vault) => {
   const { marks, records = [] } = (await lastImport(vault)) ?? {};
   const touched = new Set(
-    Object.values(vault.getRecords())
+    vault
+      .getRecords()
       .filter(
         ({ data, id, kind, parent }) =>
           kind !== 'tick' && (marks?.[id] || marks?.[parent]) && marks[id] !== markOf(data),

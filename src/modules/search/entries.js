@@ -42,10 +42,9 @@ const foldedName = memoByIdentity(({ data }) => ` ${fold(data.name)}`);
 const entriesOf = memoByIdentity((records) => {
   const entries = [];
   const files = new Map();
-  const all = Object.values(records);
 
-  for (let index = 0; index < all.length; index += 1) {
-    const record = all[index];
+  for (let index = 0; index < records.length; index += 1) {
+    const record = records[index];
     if (!isSearched(record)) continue;
 
     if (record.kind === 'item') entries.push(entryOf(record));
@@ -63,6 +62,6 @@ const entriesOf = memoByIdentity((records) => {
 
 // Folds the items' text ahead of the first keystroke, without holding up the screen.
 const prepareSearch = (records) =>
-  mapInSlices(Object.values(records), (record) => record.kind === 'item' && isSearched(record) && entryOf(record));
+  mapInSlices(records, (record) => record.kind === 'item' && isSearched(record) && entryOf(record));
 
 export { entriesOf, prepareSearch };

@@ -88,7 +88,7 @@ const searchTerms = (records, terms) => {
   return { items, terms, total: matches.length };
 };
 
-// `records` is the engine's object of records by id. Gives the best `items`, and the `total` that match.
+// `records` is the engine's list of records. Gives the best `items`, and the `total` that match.
 const searchItems = (records, query) => searchTerms(records, termsOf(query).slice(0, MAX_TERMS));
 
 export { MAX_RESULTS, searchItems, searchTerms };

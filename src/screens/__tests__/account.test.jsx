@@ -16,7 +16,8 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const heading = (name) => screen.findByRole('heading', { name });
 const titles = () =>
-  Object.values(vault.getRecords())
+  vault
+    .getRecords()
     .map(({ data }) => data.title)
     .sort();
 

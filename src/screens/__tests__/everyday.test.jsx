@@ -8,7 +8,7 @@ import { sees, tap, tapAs, typeIn } from '../../../test/taps';
 import { store, vault } from '../../store';
 import { lockApp } from '../../store/lockActions';
 
-const dataOf = (kind) => Object.values(vault.getRecords()).flatMap((each) => (each.kind === kind ? [each.data] : []));
+const dataOf = (kind) => vault.getRecords().flatMap((each) => (each.kind === kind ? [each.data] : []));
 
 const pickDate = async (label, localTime) => {
   const date = new Date(localTime);

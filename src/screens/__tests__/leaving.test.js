@@ -8,7 +8,7 @@ import { vault } from '../../store';
 const listening = jest.spyOn(BackHandler, 'addEventListener');
 
 const heading = (name) => screen.findByRole('heading', { name });
-const titles = () => Object.values(vault.getRecords()).map(({ data }) => data.title);
+const titles = () => vault.getRecords().map(({ data }) => data.title);
 
 const systemBackTo = async (name) => {
   const [, pressBack] = listening.mock.lastCall;

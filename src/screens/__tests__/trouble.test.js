@@ -17,7 +17,8 @@ const TRIP = { kind: 'trip', data: { endDate: '2027-06-08', startDate: '2027-06-
 
 const heading = (name) => screen.findByRole('heading', { name });
 const titles = (device = vault) =>
-  Object.values(device.getRecords())
+  device
+    .getRecords()
     .map(({ data }) => data.title)
     .sort();
 
@@ -60,7 +61,7 @@ test('what does not open is listed as locked on every tab, and opens once an adm
   await tap(/^Home & Utilities/, new RegExp(`^${LOCKED}`));
   await heading(LOCKED);
 
-  const { data } = admin.getRecords()[id];
+  const { data } = admin.getRecord(id);
   await admin.apply([{ base: data, data: { ...data, title: 'Water shutoff' }, id, type: 'edit' }]);
   await heading('Water shutoff');
 });

@@ -125,7 +125,7 @@ test('an item and its file, saved with no signal, reach another device once the 
   await until(app.vault, ({ sync, transfers }) => sync.status === 'synced' && !transfers[photo]);
 
   const other = await addDevice({ ...app.vault, server });
-  expect(other.getRecords()[item].data.title).toBe('Water shutoff');
+  expect(other.getRecord(item).data.title).toBe('Water shutoff');
   expect([...(await other.readFile(photo))]).toEqual([...bytes]);
 
   setAppState('background');

@@ -23,7 +23,7 @@ test('the same edit twice, or a pin beside an edit, makes no copy', async () => 
   await syncAll(first, second);
 
   expect(titlesOf(first)).toEqual(['Later']);
-  expect(first.getRecords()[id].pinned).toBe(true);
+  expect(first.getRecord(id).pinned).toBe(true);
 });
 
 test('an edit and an attachment for a deleted item become one copy', async () => {
@@ -84,7 +84,7 @@ test('an edit follows a move, with its conflict copy and attachments', async () 
   await attach(second, id, bytesOf(5));
   await syncAll(first, second);
 
-  expect(Object.values(first.getRecords()).map((record) => record.category)).toEqual([category, category, category]);
+  expect(first.getRecords().map((record) => record.category)).toEqual([category, category, category]);
 });
 
 test("merging gives the original the chosen data and the copy's attachments", async () => {

@@ -29,7 +29,7 @@ describe('storage', () => {
     for (const store of [() => {}, () => device.syncNow(), () => device.refreshSnapshot()]) {
       await store();
       await device.restart();
-      expect(ids.map((id) => device.getRecords()[id].data.title)).toEqual(texts);
+      expect(ids.map((id) => device.getRecord(id).data.title)).toEqual(texts);
     }
   });
 
@@ -62,7 +62,7 @@ describe('storage', () => {
 
     await expect(editItem(device, id, { notes: 'x'.repeat(90000) })).rejects.toMatchObject({ reason: 'disk-full' });
 
-    expect(device.getRecords()[id].data.notes).toBeUndefined();
+    expect(device.getRecord(id).data.notes).toBeUndefined();
   });
 
   test('an item over the size limit is refused, and history keeps the last 20 versions', async () => {

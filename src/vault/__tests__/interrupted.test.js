@@ -42,7 +42,7 @@ describe('an answer that comes late or never', () => {
         (call) => /^POST .*\/sync$/.test(call),
         async () => {
           await admin.setAccess({ access: { [category]: { adult: 'none' } } });
-          await until(adult, (state, records) => !records[id]);
+          await until(adult, () => !adult.getRecord(id));
           resolve();
         },
       );

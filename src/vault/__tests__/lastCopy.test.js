@@ -100,12 +100,12 @@ test('an item whose move is refused stays in view, and what was typed after the 
   await admin.setAccess({ access: { [closed]: { adult: 'none' } } });
   await syncAll(adult, admin);
 
-  expect(adult.getRecords()[id]).toMatchObject({ category: home, data: { notes: 'Code 1234' }, unsent: true });
+  expect(adult.getRecord(id)).toMatchObject({ category: home, data: { notes: 'Code 1234' }, unsent: true });
   expect(adult.getState().sync.refused).toMatchObject([{ data: { title: 'Safe' }, id, reason: 'access' }]);
-  expect(admin.getRecords()[id].data.notes).toBeUndefined();
+  expect(admin.getRecord(id).data.notes).toBeUndefined();
 
   await adult.discard(id);
-  expect(adult.getRecords()[id]).toMatchObject({ category: home, data: admin.getRecords()[id].data });
+  expect(adult.getRecord(id)).toMatchObject({ category: home, data: admin.getRecord(id).data });
 });
 
 test('emptying the Trash spares what someone restored while the question was open', async () => {

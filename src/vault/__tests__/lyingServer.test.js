@@ -168,7 +168,7 @@ describe('against a server that lies', () => {
     await adult.restart();
 
     expect(titlesOf(adult)).toEqual(['Valve']);
-    expect(adult.getRecords()[id].category).toBe(categoryId(adult));
+    expect(adult.getRecord(id).category).toBe(categoryId(adult));
   });
 
   test('a replayed older record does not replace the newer, and later edits still sync', async () => {

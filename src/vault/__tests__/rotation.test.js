@@ -52,7 +52,7 @@ test("a removed member's keys open nothing on the server, and their device drops
   expect(await serverRows(admin)).toHaveLength(4);
   expect(await readable()).toEqual([]);
   expect(adult.getState()).toMatchObject({ removed: { by: 'Parent', household: 'Maple' }, stage: 'no-household' });
-  expect(adult.getRecords()).toEqual({});
+  expect(adult.getRecords()).toEqual([]);
 });
 
 test('S5: an admin with 7 of 10 items removes a member and is killed half way; the others read all 10', async () => {
@@ -135,7 +135,7 @@ test('a replaced identity has a new phrase and keeps its data, and the stolen de
 
   expect(await admin.getPhrase()).not.toEqual(await stolen.getPhrase());
   expect(admin.getState().account.phraseConfirmed).toBe(false);
-  expect(stolen.getRecords()).toEqual({});
+  expect(stolen.getRecords()).toEqual([]);
   expect(titlesOf(await addDevice(admin))).toEqual(['New code', 'Valve']);
 });
 

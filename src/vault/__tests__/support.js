@@ -39,7 +39,9 @@ const family = async (...roles) => {
 };
 
 const recordsOf = (device, kind = 'item', state = 'live') =>
-  Object.values(device.getRecords()).filter((record) => record.kind === kind && record.state === state);
+  device.getRecords().filter((record) => record.kind === kind && record.state === state);
+
+const recordsById = (device) => Object.fromEntries(device.getRecords().map((record) => [record.id, record]));
 
 const titlesOf = (device, state) =>
   recordsOf(device, 'item', state)
@@ -52,7 +54,7 @@ const bytesOf = (length, fill = 7) => new Uint8Array(length).fill(fill);
 
 const until = (device, holds) =>
   new Promise((resolve) => {
-    const check = () => holds(device.getState(), device.getRecords()) && (stop(), resolve());
+    const check = () => holds(device.getState()) && (stop(), resolve());
     const stop = device.subscribe(check);
     check();
   });
@@ -74,6 +76,7 @@ export {
   family,
   loseNextReply,
   memberOf,
+  recordsById,
   recordsOf,
   startServer,
   syncedItem,

@@ -7,7 +7,7 @@ test('a second device gets the household and its items from the phrase', async (
 
   expect(second.getState().household).toEqual(first.getState().household);
   expect(second.getState().household.name).toBe('Maple');
-  expect(second.getRecords()[id].data.title).toBe('Valve');
+  expect(second.getRecord(id).data.title).toBe('Valve');
   expect(second.getState().sync).toMatchObject({ status: 'synced', waiting: 0 });
 });
 
@@ -20,12 +20,12 @@ test('an offline edit is marked, survives a restart and goes when the network is
   expect(first.getState().sync).toMatchObject({ status: 'offline', waiting: 1 });
 
   await first.restart();
-  expect(first.getRecords()[id]).toMatchObject({ data: { title: 'Main valve' }, unsent: true });
+  expect(first.getRecord(id)).toMatchObject({ data: { title: 'Main valve' }, unsent: true });
 
   first.offline = false;
   await syncAll(first, second);
   expect(titlesOf(second)).toEqual(['Main valve']);
-  expect(first.getRecords()[id].unsent).toBeFalsy();
+  expect(first.getRecord(id).unsent).toBeFalsy();
   expect((await second.history(id)).map(({ data }) => data.title)).toEqual(['Valve']);
 });
 
@@ -38,7 +38,7 @@ test('open devices keep in step by themselves', async () => {
   const file = await attach(first, id, bytesOf(100));
   await until(
     second,
-    ({ transfers }, records) => records[file] && !transfers[file] && second.ports.files.stored.size > 0,
+    ({ transfers }) => second.getRecord(file) && !transfers[file] && second.ports.files.stored.size > 0,
   );
 
   second.offline = true;
@@ -100,7 +100,7 @@ test('S2: three offline edits make one item', async () => {
 
 test('S3: a change that arrives while the editor is open survives the save', async () => {
   const { first, id, second } = await syncedItem();
-  const opened = first.getRecords()[id].data;
+  const opened = first.getRecord(id).data;
 
   await editItem(second, id, { title: 'Theirs' });
   await syncAll(second, first);
@@ -108,7 +108,7 @@ test('S3: a change that arrives while the editor is open survives the save', asy
   await syncAll(first, second);
 
   expect(titlesOf(second)).toEqual(['Mine (copy)', 'Theirs']);
-  expect(second.getRecords()[copies[id]].conflictOf).toBe(id);
+  expect(second.getRecord(copies[id]).conflictOf).toBe(id);
 });
 
 test('S4: an edit and an attachment made apart are both kept, with no copy', async () => {
@@ -119,7 +119,7 @@ test('S4: an edit and an attachment made apart are both kept, with no copy', asy
   await syncAll(second, first);
 
   expect(titlesOf(first)).toEqual(['New number']);
-  expect(first.getRecords()[file].parent).toBe(id);
+  expect(first.getRecord(file).parent).toBe(id);
   expect(await first.readFile(file)).toEqual(bytesOf(20));
 });
 
@@ -192,6 +192,6 @@ test("trash is purged after 30 days by the server's clock, not the device's", as
 
   skew = 31 * DAY_MS;
   await device.syncNow();
-  expect(device.getRecords()).toEqual({});
+  expect(device.getRecords()).toEqual([]);
   expect([server.files.size, device.ports.files.stored.size]).toEqual([0, 0]);
 });

@@ -42,7 +42,7 @@ test("what is closed, purged, discarded or signed out of leaves no trace in a ph
   expect(traces()).toEqual([false, true, true, true]);
 
   await admin.setAccess({ access: { [categoryId(admin, 'mortgage')]: { adult: 'none' } } });
-  await until(phone, (_, records) => !records[ids[0]]);
+  await until(phone, () => !phone.getRecord(ids[0]));
   expect(traces()).toEqual([false, false, true, true]);
 
   await admin.apply([{ id: ids[1], type: 'trash' }]);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { bytesOf, recordsOf, titlesOf } from './support.js';
+import { bytesOf, recordsById, recordsOf, titlesOf } from './support.js';
 import { createDevice, memoryFiles, memoryKeystore, nodeDatabase } from '../testing/index.js';
 
 const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url).pathname);
@@ -14,14 +14,14 @@ test.each(['version-1'])('a device stored by %s opens whole, with and without it
     files: memoryFiles(undefined, new Map(stored)),
     keystore: memoryKeystore(new Map(Object.entries(keystore))),
   });
-  const cached = device.getRecords();
+  const cached = recordsById(device);
 
   device.ports.database.sqlite.exec('DELETE FROM snapshot');
   await device.restart();
 
   const { household, sync } = device.getState();
   const [file] = recordsOf(device, 'attachment');
-  expect(device.getRecords()).toEqual(cached);
+  expect(recordsById(device)).toEqual(cached);
   expect([household.name, household.categories.at(-1).name, sync.waiting]).toEqual(['Maple', 'Cabin', 1]);
   expect([titlesOf(device), titlesOf(device, 'trashed')]).toEqual([['Key safe', 'Main valve', 'Unsent'], ['Old']]);
   expect(await device.readFile(file.id)).toEqual(bytesOf(8));

@@ -31,7 +31,7 @@ const eraseFormer = async (vault) => {
 
   const isBringing =
     [...vault.queues.values()].some((steps) => steps.some(({ carried }) => carried)) ||
-    sync.missingBlobs.some((id) => vault.files.has(vault.records[id]?.blob?.sha256));
+    sync.missingBlobs.some((id) => vault.files.has(vault.shown.get(id)?.blob?.sha256));
   if (isBringing) return;
 
   const { household, marker } = former;

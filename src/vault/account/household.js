@@ -51,7 +51,7 @@ const createHousehold = (vault, { name, sync }) =>
 const startAfresh = async (vault) => {
   await gather(vault);
   await vault.exclusive(() =>
-    found(vault, vault.names[householdCategory(headOf(vault))]?.data?.name ?? vault.meta.account.name, {
+    found(vault, vault.names.get(householdCategory(headOf(vault)))?.data?.name ?? vault.meta.account.name, {
       bring: true,
       sync: { enabled: vault.meta.sync.enabled, replace: true },
     }),
@@ -71,7 +71,7 @@ const addCategory = (vault, name) =>
 
 const patchName = (vault, id, set) =>
   vault.exclusive(async () => {
-    await applyNow(vault, [vault.names[id] ? { id, set, type: 'patch' } : naming(id, set)]);
+    await applyNow(vault, [vault.names.has(id) ? { id, set, type: 'patch' } : naming(id, set)]);
   });
 
 const renameCategory = async (vault, id, name) => patchName(vault, id, { name: cleanName(name) });

@@ -5,6 +5,7 @@ import { transferAll } from '../files/transfers.js';
 import { restoreSteps, withRestores } from '../outbox/rescue.js';
 import { carriesContent } from '../outbox/steps.js';
 import { withHistory } from '../records/history.js';
+import { copyOf } from '../records/view.js';
 import { storedChain } from '../roster/chain.js';
 import { categoryOfKind, intendedHead } from '../roster/intents.js';
 import { publish } from '../state.js';
@@ -65,12 +66,11 @@ const installation = async (vault, options) => {
   const { receipt } = vault.meta;
   const from = intendedHead(vault.meta);
   const { lazy, roster } = storedChain(undefined, entries, heads);
-  const shown = bring && from ? [...Object.values(vault.names), ...Object.values(vault.records)] : [];
+  const shown = bring && from ? [...vault.names.values(), ...vault.records] : [];
   const { intents, steps } = carry(vault, await withHistory(vault, shown), from, roster.head, member);
 
   // Of the waiting steps, only typed content that is not in view, and so is not brought along, is still needed.
-  const isKept = (step) =>
-    carriesContent(step) && (!from || (bring && !vault.records[step.id] && !vault.names[step.id]));
+  const isKept = (step) => carriesContent(step) && (!from || (bring && !copyOf(vault, step.id)));
   const kept = new Map([...vault.queues].map(([root, queue]) => [root, queue.filter(isKept)]));
 
   interrupt(vault);

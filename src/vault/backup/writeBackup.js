@@ -49,7 +49,7 @@ const writeBackup = async (vault, sink, { onProgress } = {}) => {
   await fetchAbsent(vault);
 
   const { cipher } = vault;
-  const attachments = Object.values(vault.getRecords()).filter(({ blob, locked }) => blob && !locked);
+  const attachments = vault.getRecords().filter(({ blob, locked }) => blob && !locked);
   const copy = await vault.exportCopy();
   const write = await frameWriter(cipher, await vault.backupKey(), sink);
   const written = new Set();

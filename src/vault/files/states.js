@@ -10,7 +10,7 @@ const isUploaded = ({ meta, status }, id) => status.traffic.uploaded.get(id) ===
 
 const isUrgent = (vault, { category, id, parent }) =>
   vault.status.traffic.asked.has(id) ||
-  vault.records[parent]?.pinned ||
+  vault.shown.get(parent)?.pinned ||
   headOf(vault)?.categories[category]?.kind === 'emergency_medical';
 
 // What an attachment is waiting for, or undefined if it is everywhere that it should be.

@@ -65,7 +65,7 @@ const fetchFile = async (vault, attachment) => {
   }
   vault.files.add(blob.sha256);
   // Its record may have been purged while it was on its way.
-  if (!vault.records[id]) vault.status.sweepDue = true;
+  if (!vault.shown.has(id)) vault.status.sweepDue = true;
 };
 
 // Someone who opens a file joins the download that is already running.
@@ -140,7 +140,7 @@ const transferAll = (vault, { asked, downloads = true, everything = false } = {}
 
 // `file` is an attachment's id, or a staged file.
 const readFile = async (vault, file) => {
-  const attachment = typeof file === 'string' ? vault.records[file] : file;
+  const attachment = typeof file === 'string' ? vault.shown.get(file) : file;
   if (!attachment?.fileKey) throw new VaultError('not-found');
 
   const name = attachment.blob.sha256;

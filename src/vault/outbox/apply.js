@@ -14,7 +14,7 @@ import { VaultError } from '../VaultError.js';
 // Values are compared with what comes back from storage, so they go through JSON first.
 const plain = (value) => JSON.parse(JSON.stringify(value));
 
-const conflictCopies = (vault, id) => Object.values(vault.records).filter(({ conflictOf }) => conflictOf === id);
+const conflictCopies = (vault, id) => vault.records.filter(({ conflictOf }) => conflictOf === id);
 
 const familyIds = (vault, root) => [
   ...(vault.children.get(root) ?? []),

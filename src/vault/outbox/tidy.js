@@ -15,7 +15,7 @@ const oldTrash = ({ meta, records, status }) => {
 
   status.trashCheckedAt = serverTime;
 
-  return Object.values(records).filter(
+  return records.filter(
     ({ receivedAt, state, withParent }) =>
       state === 'trashed' && !withParent && serverTime - receivedAt > LIMITS.trashMs,
   );
@@ -24,14 +24,14 @@ const oldTrash = ({ meta, records, status }) => {
 // After a restore, one device can upload a version as the original while another uploads it as a conflict copy.
 const spareCopies = (vault) =>
   [...vault.copies].flatMap(([id, copies]) => {
-    const original = vault.records[id];
+    const original = vault.shown.get(id);
     if (original?.state !== 'live' || vault.queues.has(rootOf(original))) return [];
 
     return [...copies]
-      .map((copy) => vault.records[copy])
+      .map((copy) => vault.shown.get(copy))
       .filter((copy) => copy?.conflictOf === id && copy.state === 'live' && dequal(copy.data, original.data))
       .filter(
-        (copy) => copy.parent === original.parent && !familyIds(vault, copy.id).some((child) => vault.records[child]),
+        (copy) => copy.parent === original.parent && !familyIds(vault, copy.id).some((child) => vault.shown.has(child)),
       );
   });
 

@@ -29,6 +29,8 @@ const withHistory = async (vault, copies) => {
 };
 
 const historyOf = (vault, id) =>
-  vault.exclusive(async () => (vault.records[id] ? (await withHistory(vault, [vault.records[id]]))[0].history : []));
+  vault.exclusive(async () =>
+    vault.shown.get(id) ? (await withHistory(vault, [vault.shown.get(id)]))[0].history : [],
+  );
 
 export { historyOf, readEnvelopes, withHistory };

@@ -9,11 +9,13 @@ const tally = (counts, { kind, state }, amount) => {
 const isLocked = ({ locked }) => locked;
 
 // The record as the user sees it: what the server holds, with the waiting steps on top.
-const copyOf = (vault, id) => vault.shown.get(id);
+const copyOf = (vault, id) => vault.shown.get(id) ?? vault.names.get(id);
+
+const tableFor = (vault, { kind }) => (kind === 'name' ? vault.names : vault.shown);
 
 // Gives true if that changes what is shown.
 const show = (vault, id, next) => {
-  const old = vault.shown.get(id);
+  const old = copyOf(vault, id);
   const copy = next && hasContent(next) ? next : undefined;
   if (old?.blob || copy?.blob) vault.status.sweepDue = true;
   if (copy === old) return false;
@@ -24,8 +26,8 @@ const show = (vault, id, next) => {
   if (copy?.blob && !copy.locked) vault.attachments.set(id, copy);
   else if (old?.blob) vault.attachments.delete(id);
 
-  if (copy) vault.shown.set(id, copy);
-  else vault.shown.delete(id);
+  if (old && old.kind !== copy?.kind) tableFor(vault, old).delete(id);
+  if (copy) tableFor(vault, copy).set(id, copy);
 
   return true;
 };
@@ -44,17 +46,7 @@ const hold = (vault, id, rows) => {
   return row;
 };
 
-// Filling new objects from a Map is several times quicker than spreading an object of thousands of keys.
-const tablesOf = (shown) => {
-  const [names, records] = [{}, {}];
-  shown.forEach((copy, id) => {
-    (copy.kind === 'name' ? names : records)[id] = copy;
-  });
-
-  return { names, records };
-};
-
-// Takes in changed rows and folds, and replaces `records` and `names` if any shown copy has changed.
+// Takes in changed rows and folds, and replaces `records` if any shown copy has changed.
 const showChanges = (vault, held, folds) => {
   const next = new Map();
   held.forEach((rows, id) => next.set(id, hold(vault, id, rows)));
@@ -69,7 +61,7 @@ const showChanges = (vault, held, folds) => {
 
   let changed = false;
   next.forEach((copy, id) => (changed = show(vault, id, copy) || changed));
-  if (changed) Object.assign(vault, tablesOf(vault.shown));
+  if (changed) vault.records = Array.from(vault.shown.values());
 };
 
 export { copyOf, showChanges };

@@ -35,7 +35,7 @@ const dropHousehold = (vault, heads) => {
   const dropped = Object.keys(headOf(vault).categories);
   const queues = queuesWithout(vault, dropped);
   vault.meta.intents.forEach((id) => queues.set(id, []));
-  const household = vault.names[householdCategory(headOf(vault))]?.data?.name ?? '';
+  const household = vault.names.get(householdCategory(headOf(vault)))?.data?.name ?? '';
   const removed = by === member ? null : { by: names[by]?.name ?? '', household };
 
   interrupt(vault);

@@ -92,7 +92,7 @@ const addItem = async (device, data, { kind, ...change } = {}) => {
   return id;
 };
 
-const editItem = (device, id, changes, base = device.getRecords()[id].data) =>
+const editItem = (device, id, changes, base = device.getRecord(id).data) =>
   device.apply([{ base, data: { ...base, ...changes }, id, type: 'edit' }]);
 
 const attach = async (device, parent, bytes, name = 'file.pdf') => {

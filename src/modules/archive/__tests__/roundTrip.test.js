@@ -17,8 +17,7 @@ const household = async () => {
   return device;
 };
 
-const live = (device) =>
-  Object.values(device.getRecords()).filter(({ kind, state }) => state === 'live' && kind !== 'name');
+const live = (device) => device.getRecords().filter(({ kind, state }) => state === 'live' && kind !== 'name');
 
 const planFor = async (device, content) => {
   const found = await read(content);
@@ -43,24 +42,21 @@ const exportOf = async (device) => {
 };
 
 // Ids differ between households, so each is replaced by what it points to.
-const contentOf = (device) => {
-  const records = device.getRecords();
-
-  return live(device)
+const contentOf = (device) =>
+  live(device)
     .map(({ category, data: { origin, ...data }, kind, parent, pinned }) => {
       const place = device.getState().household.categories.find(({ id }) => id === category);
-      const trip = records[data.trip]?.data.title;
+      const trip = device.getRecord(data.trip)?.data.title;
 
       return {
         category: place.name ?? place.kind,
         data: { ...data, trip },
         kind,
-        parent: records[parent]?.data.title,
+        parent: device.getRecord(parent)?.data.title,
         pinned,
       };
     })
     .sort((a, b) => `${a.kind}${a.data.title}`.localeCompare(`${b.kind}${b.data.title}`));
-};
 
 describe('the readable export', () => {
   let owner, zip;
@@ -187,7 +183,8 @@ describe('an import', () => {
 
     expect(await undoImport(device)).toEqual({ trashed: 2 });
     expect(
-      Object.values(device.getRecords())
+      device
+        .getRecords()
         .filter(({ kind }) => kind === 'item')
         .map(({ data, state }) => `${data.title} ${state}`)
         .sort(),

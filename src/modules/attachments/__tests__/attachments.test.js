@@ -131,7 +131,7 @@ test("a form's draft keeps one change for each file, and drops those that events
   const records = Object.fromEntries(saved.slice(0, 3).map((record) => [record.id, record]));
 
   expect(afterChanges(saved, draft).map(({ data }) => data.name)).toEqual(['kept', 'renamed 2', 'purged 2', 'new 2']);
-  expect(changesOf(draft, 'item', records)).toEqual([
+  expect(changesOf(draft, 'item', (id) => records[id])).toEqual([
     { data: { name: 'new 2' }, id: 'new', parent: 'item', type: 'create' },
     rename('renamed'),
     { id: 'removed', type: 'trash' },

@@ -138,7 +138,7 @@ test('any text comes back from the form, the envelope, the server and storage as
       await syncAll(first, second);
       await first.apply([{ type: 'trash', id }]);
 
-      const { fields, ...others } = formOf(second.getRecords()[id].data);
+      const { fields, ...others } = formOf(second.getRecord(id).data);
       expect([others, fields[1]]).toMatchObject([
         { about, notes, title },
         { label, value },

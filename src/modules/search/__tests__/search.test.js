@@ -4,10 +4,8 @@ import { item } from '../../items/__tests__/support.js';
 import { titleOf } from '../../items/index.js';
 import { highlighted, reasonFor, searchForgiving, searchItems } from '../index.js';
 
-const byId = (...records) => Object.fromEntries(records.map((record) => [record.id, record]));
-
 const policy = item('insurance', 'House cover', { insurer: 'Northgate Mutual', number: 'zebra77', phone: '555-0142' });
-const RECORDS = byId(
+const RECORDS = [
   item('wifi', 'Upstairs', { network: 'Maple5G', password: 'correcthorse' }),
   item('note', 'Wi-Fi at the cabin'),
   item('shutoff', 'Main valve', { utility: 'Water', where: 'Cellar' }),
@@ -18,7 +16,7 @@ const RECORDS = byId(
   { data: { title: 'valve list' }, id: 'list', kind: 'checklist', state: 'live' },
   policy,
   { data: { name: 'Schedule.pdf' }, id: 'file', kind: 'attachment', parent: policy.id, state: 'live' },
-);
+];
 
 const find = (query, records = RECORDS) => searchItems(records, query).items.map(titleOf);
 const forgive = async (query) => (await searchForgiving(RECORDS, query)).items.map(titleOf);
@@ -45,7 +43,7 @@ test.each([
 });
 
 test('"doctor" finds a pediatrician, and no other contact', () => {
-  const records = byId(item('contact', 'Pediatrician'), item('contact', 'Plumber'));
+  const records = [item('contact', 'Pediatrician'), item('contact', 'Plumber')];
 
   expect(find('doctor', records)).toEqual(['Pediatrician']);
 });
@@ -53,7 +51,7 @@ test('"doctor" finds a pediatrician, and no other contact', () => {
 test('V4: case and accents are ignored, in composed and decomposed form', () => {
   for (const form of ['NFC', 'NFD']) {
     const title = 'Überlauf café'.normalize(form);
-    const records = byId(item('note', title));
+    const records = [item('note', title)];
 
     for (const query of ['uber', 'ÜBER', 'ÜBER'.normalize('NFD'), 'cafe', 'café'])
       expect(find(query, records)).toEqual([title]);
@@ -62,7 +60,7 @@ test('V4: case and accents are ignored, in composed and decomposed form', () => 
 });
 
 test('V5: text without spaces is found by any part', () => {
-  const records = byId(item('note', '水道の元栓'), item('note', 'ガスの元栓'), item('note', '수도 밸브'));
+  const records = [item('note', '水道の元栓'), item('note', 'ガスの元栓'), item('note', '수도 밸브')];
 
   expect(['水', '元栓', 'ｶﾞｽ', '밸'].map((query) => find(query, records).length)).toEqual([1, 2, 1, 1]);
 });
@@ -86,12 +84,12 @@ test('a value that becomes secret stops matching', () => {
   const open = item('note', 'Shed', {}, { fields: [{ label: 'Code', value: 'heron' }] });
   const hidden = { ...open, data: { ...open.data, fields: [{ ...open.data.fields[0], secret: true }] } };
 
-  expect([open, hidden].map((record) => find('heron', byId(record)))).toEqual([['Shed'], []]);
+  expect([open, hidden].map((record) => find('heron', [record]))).toEqual([['Shed'], []]);
 });
 
 test('of 5,000 matches the best 100 come back, pinned first and then by title', () => {
   const titles = Array.from({ length: 5000 }, (_, index) => `Box ${String((index * 7919) % 5000).padStart(4, '0')}`);
-  const records = byId(...titles.map((title) => item('note', title, {}, { pinned: title === 'Box 4000' })));
+  const records = titles.map((title) => item('note', title, {}, { pinned: title === 'Box 4000' }));
 
   expect(searchItems(records, 'box').total).toBe(5000);
   expect(find('box', records)).toEqual(['Box 4000', ...[...titles].sort().slice(0, 99)]);
@@ -105,7 +103,7 @@ test('what was typed before never changes what a query finds', () => {
       let query = '';
       for (const key of keystrokes) {
         query = key === 'Backspace' ? query.slice(0, -1) : query + key;
-        expect(searchItems(RECORDS, query)).toEqual(searchItems({ ...RECORDS }, query));
+        expect(searchItems(RECORDS, query)).toEqual(searchItems([...RECORDS], query));
       }
     }),
     { numRuns: 200, seed: 4 },
@@ -116,7 +114,7 @@ test('any title is found by itself, and highlighting loses none of it', () => {
   fc.assert(
     fc.property(fc.string({ minLength: 1, unit: 'grapheme' }), (text) => {
       const title = `a${text}`;
-      const { terms, total } = searchItems(byId(item('note', title)), title);
+      const { terms, total } = searchItems([item('note', title)], title);
 
       expect(total).toBe(1);
       expect(

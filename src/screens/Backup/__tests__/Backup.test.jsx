@@ -45,7 +45,7 @@ test('Home asks for a backup, a full disk leaves no half file, and the backup re
   await press('Restore');
 
   await screen.findByText('Your backup is restored');
-  expect(vault.getRecords()[ids[0]].data.fields[0].value).toBe('0042');
+  expect(vault.getRecord(ids[0]).data.fields[0].value).toBe('0042');
   await waitFor(() => expect(new Directory(Paths.cache, 'DocumentPicker').list()).toEqual([]));
   const inbox = new Directory(Paths.document, '../tmp/org.example.household-Inbox');
   expect(inbox.exists ? inbox.list() : []).toEqual([]);

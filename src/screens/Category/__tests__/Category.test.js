@@ -20,7 +20,7 @@ test('several items move at once, after saying who will see them', async () => {
   await tap('Back');
 
   await sees('1 item');
-  expect(ids.map((id) => vault.getRecords()[id].category)).toEqual(
+  expect(ids.map((id) => vault.getRecord(id).category)).toEqual(
     ['financial_legal', 'services', 'services'].map((kind) => categoryId(vault, kind)),
   );
 });

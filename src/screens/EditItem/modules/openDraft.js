@@ -22,7 +22,7 @@ const openDraft = async ({ id, ...others }) => {
   const kept = (await listDrafts()).find((draft) => draft.id === id);
   if (kept) return { ...kept, resumed: true };
 
-  const { category, data } = vault.getRecords()[id] ?? {};
+  const { category, data } = vault.getRecord(id) ?? {};
 
   return data && { base: data, category, files: [], form: formOf(data), id, isNew: false };
 };

@@ -51,7 +51,7 @@ test('V8: a secret is masked until tapped and again on return; V1: an edit keeps
 
   await press('Save');
   await screen.findByRole('heading', { name: 'Upstairs' });
-  expect(vault.getRecords()[ids[0]].data.fields[1].value).toBe(SECRET);
+  expect(vault.getRecord(ids[0]).data.fields[1].value).toBe(SECRET);
 });
 
 test('fields have their keyboards and open other apps, and a failed save loses nothing', async () => {
@@ -121,10 +121,10 @@ test('with no server, what has lain in the trash for 30 days goes only after a q
   await screen.findByText('1 thing has been here for over 30 days.');
   await press('Delete for good');
   await screen.findByText('This cannot be undone.');
-  expect(vault.getRecords()[ids[0]].state).toBe('trashed');
+  expect(vault.getRecord(ids[0]).state).toBe('trashed');
 
   await press('Delete for good');
   await screen.findByText('The trash is empty');
-  expect(vault.getRecords()[ids[0]]).toBeUndefined();
+  expect(vault.getRecord(ids[0])).toBeUndefined();
   later.mockRestore();
 });

@@ -16,7 +16,7 @@ const CodeStep = ({ link = {}, offline, send }) => {
   const navigation = useNavigation();
   const account = useSelector(selectAccount);
   const isNew = useSelector(selectStage) === 'new';
-  const hasRecords = useSelector((state) => Object.keys(selectRecords(state)).length > 0);
+  const hasRecords = useSelector((state) => selectRecords(state).length > 0);
   const [text, setText] = useState(link.code ?? '');
   const [bring, setBring] = useState(true);
   const [error, setError] = useState();

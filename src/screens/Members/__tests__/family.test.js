@@ -11,7 +11,7 @@ import { vault } from '../../../store';
 
 const { addDevice, createAdmin, createPerson } = nodeRequire('../src/vault/testing/index.js');
 
-const titlesOn = (device) => Object.values(device.getRecords()).map(({ data }) => data.title);
+const titlesOn = (device) => device.getRecords().map(({ data }) => data.title);
 const namesIn = (device) =>
   device
     .getState()

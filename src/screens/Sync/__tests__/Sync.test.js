@@ -17,9 +17,9 @@ const TRIP = {
 };
 
 const rowsOn = async (server) => (await server.db.selectFrom('records').selectAll().execute()).length;
-const live = () => Object.values(vault.getRecords()).filter(({ state }) => state === 'live');
+const live = () => vault.getRecords().filter(({ state }) => state === 'live');
 
-const edit = (device, id, change, base = device.getRecords()[id].data) =>
+const edit = (device, id, change, base = device.getRecord(id).data) =>
   device.apply([{ base, data: { ...base, ...change }, id, type: 'edit' }]);
 
 // The phone hears nothing of what happens elsewhere until it has made its own change.
@@ -94,14 +94,14 @@ test('conflicts of any kind are settled from Sync: either version, both, or a co
     prepare: async () => {
       const [alarm, note] = await addItems(vault, [ALARM, { title: 'Bins' }]);
       const [trip] = await addRecords(vault, [TRIP]);
-      const before = vault.getRecords();
+      const [oldTrip, oldAlarm, oldNote] = [trip, alarm, note].map(vault.getRecord);
 
       await edit(vault, trip, { endDate: '2027-06-09' });
-      await edit(vault, trip, { endDate: '2027-06-10' }, before[trip].data);
+      await edit(vault, trip, { endDate: '2027-06-10' }, oldTrip.data);
       await edit(vault, alarm, { notes: 'Hall' });
-      await edit(vault, alarm, { notes: 'Porch' }, before[alarm].data);
+      await edit(vault, alarm, { notes: 'Porch' }, oldAlarm.data);
       await vault.apply([{ id: note, type: 'trash' }]);
-      await edit(vault, note, { notes: 'Tuesdays' }, before[note].data);
+      await edit(vault, note, { notes: 'Tuesdays' }, oldNote.data);
     },
   });
 
@@ -156,7 +156,7 @@ test('a dropped delete is told, and what the plan refused goes by itself after a
   await server.grantPremium(vault.getState().household.id, Date.now() + DAY_MS);
   await until(vault, ({ sync }) => sync.status === 'synced' && sync.notices.length === 0);
   await synced(admin);
-  expect(Object.values(admin.getRecords()).filter(({ state }) => state === 'live')).toHaveLength(101);
+  expect(admin.getRecords().filter(({ state }) => state === 'live')).toHaveLength(101);
 });
 
 test.each([

@@ -15,7 +15,7 @@ const VALVE = { pinned: true, title: 'Water valve' };
 const POLICY = { bytes: new Uint8Array(pdfOf([{ text: 'Policy' }])), mime: 'application/pdf', name: 'Póliza #2 50%' };
 
 const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-const attachments = () => Object.values(vault.getRecords()).filter(({ kind }) => kind === 'attachment');
+const attachments = () => vault.getRecords().filter(({ kind }) => kind === 'attachment');
 
 const filesIn = (folder) =>
   folder.exists ? folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : [entry])) : [];

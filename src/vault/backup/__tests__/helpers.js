@@ -18,7 +18,8 @@ const backUp = async (device) => {
 };
 
 const contentOf = (device) =>
-  Object.values(device.getRecords())
+  device
+    .getRecords()
     .filter(({ kind }) => kind !== 'name')
     .map(({ category, data, id, parent, pinned, state }) => ({ category, data, id, parent, pinned, state }))
     .sort((a, b) => a.id.localeCompare(b.id));

@@ -132,7 +132,7 @@ test('a full disk is shown, stops further downloads but not text, and clears onc
 
   await expect(second.syncNow()).rejects.toMatchObject({ reason: 'disk-full' });
   expect(download).toHaveBeenCalledTimes(1);
-  expect(second.getRecords()[item].data.title).toBe('Valve');
+  expect(second.getRecord(item).data.title).toBe('Valve');
   await expect(second.readFile(id)).rejects.toMatchObject({ reason: 'disk-full' });
   expect(stateOf(second, id)).toBe('disk-full');
   await expect(second.stageFile(bytes)).rejects.toMatchObject({ reason: 'disk-full' });
@@ -195,7 +195,7 @@ test('each file has its own key, and neither its bytes, name nor type is stored 
   const ids = [await attach(first, item, bytes, 'Testament.pdf'), await attach(first, item, bytes, 'Testament.pdf')];
   await syncAll(first, second);
 
-  expect(new Set(ids.map((id) => second.getRecords()[id].fileKey)).size).toBe(2);
+  expect(new Set(ids.map((id) => second.getRecord(id).fileKey)).size).toBe(2);
   const stored = Buffer.concat([
     Buffer.from(JSON.stringify(await server.db.selectFrom('records').selectAll().execute())),
     ...server.files.values(),

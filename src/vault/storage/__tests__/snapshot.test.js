@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { DAY_MS } from '../../../../protocol/limits.js';
+import { recordsById } from '../../__tests__/support.js';
 import { categoryId, createPerson, editItem, nodeCipher } from '../../testing/index.js';
 import { packAll, unpackAll } from '../shapes.js';
 
@@ -41,10 +42,10 @@ test('a growing vault opens from its snapshot, and whole when a part is lost or 
   const parts = () => database.sqlite.prepare('SELECT count(*) FROM snapshot').pluck().get();
   // Gives how many values were decrypted to open the same records again.
   const reopen = async () => {
-    const before = throughJson(device.getRecords());
+    const before = throughJson(recordsById(device));
     opens.mockClear();
     await device.restart();
-    expect(device.getRecords()).toEqual(before);
+    expect(recordsById(device)).toEqual(before);
 
     return opens.mock.calls.length;
   };
@@ -62,7 +63,7 @@ test('a growing vault opens from its snapshot, and whole when a part is lost or 
 
   database.sqlite.exec('DROP TRIGGER cut');
   await device.refreshSnapshot();
-  await editItem(device, Object.keys(device.getRecords())[0], { title: 'Edited' });
+  await editItem(device, device.getRecords()[0].id, { title: 'Edited' });
   await device.syncNow();
   expect(parts()).toBe(2);
   expect(await reopen()).toBeLessThan(20);

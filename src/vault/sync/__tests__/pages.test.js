@@ -4,7 +4,7 @@ import { addDevice, addMember, categoryId, createAdmin } from '../../testing/ind
 
 const COUNT = 2 * LIMITS.pullRecords + 100;
 
-const countOf = (device) => Object.keys(device.getRecords()).length;
+const countOf = (device) => device.getRecords().length;
 
 // Calls `onPull(since)` before each pull is sent.
 const watchPulls = (device, onPull) => {
