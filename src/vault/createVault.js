@@ -111,7 +111,8 @@ const createVault = (ports, { manual = false } = {}) => {
 
     open: async () => {
       await open(vault);
-      background?.kick();
+      // The first screen is drawn before any background work starts.
+      if (background) ports.clock.setTimeout(background.kick, 0);
     },
 
     readSealedFile: (name) => ports.files.read(name),
