@@ -6,7 +6,7 @@ import { mapInSlices } from '../slices.js';
 import { TEXT } from '../strings/index.js';
 
 const LAST_IMPORT = 'lastImport';
-const BATCH = 100;
+const BATCH = 50;
 
 const batches = (list) =>
   Array.from({ length: Math.ceil(list.length / BATCH) }, (_, index) => list.slice(index * BATCH, (index + 1) * BATCH));

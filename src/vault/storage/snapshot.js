@@ -4,7 +4,7 @@ import { packAll, unpackAll } from './shapes.js';
 
 // The opened rows, sealed in bulk so that start-up decrypts a few parts instead of every record. It is only a cache:
 // `meta.snapshot` is the stamp up to which it is complete, and later envelopes are opened on top of it.
-const ROWS_PER_PART = 640;
+const ROWS_PER_PART = 320;
 
 // Ids fall evenly into 256 shards, and a part holds a share of those.
 const SHARDS = Array.from({ length: 256 }, (_, shard) => shard);
