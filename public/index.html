@@ -29,6 +29,13 @@
       [tabindex='-1'] {
         outline: none;
       }
+      /* The stack takes a covered screen out of the page. Only hidden, it keeps its layout for the way back. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none']:has([inert]) {
+          content-visibility: hidden;
+          display: flex !important;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #000;

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import React, { useCallback, useEffect, useState } from 'react';
+import React, { startTransition, useCallback, useEffect, useState } from 'react';
 
 import { ItemForm } from './components/ItemForm';
 import { openDraft } from './modules/openDraft';
@@ -13,7 +13,7 @@ const EditItem = ({ route: { params } }) => {
   const open = useCallback(
     () =>
       openDraft(params).then(
-        (opened) => setOpened({ draft: opened }),
+        (opened) => startTransition(() => setOpened({ draft: opened })),
         (reason) => setOpened({ error: reason }),
       ),
     [params],

@@ -55,6 +55,7 @@ const Preview = ({ first, name, read, onBack, onImport }) => {
           {words.action(fresh.length)}
         </Button>
       }
+      initialNumToRender={4}
       keyExtractor={({ row }) => String(row)}
       renderItem={({ item }) =>
         item.reason ? (
