@@ -10,6 +10,9 @@ import {
 
 const NETWORK_FAULTS = ['lost request', 'lost reply', 'repeat', 'late repeat', 'proxy page'];
 
+// A seed needs about 200. Past this the network is cut, so that a device that never stops sending fails the seed.
+const MOST_REQUESTS = 10000;
+
 const failure = () => new TypeError('Network request failed');
 
 // After `fuse` more calls to storage the phone dies, just before or just after that call, and stays dead.
@@ -41,7 +44,7 @@ const unreliable = (phone, world) => async (url, options, send) => {
   const again = () => send(url, { ...options, signal: undefined }).catch(() => {});
 
   if (fault) world.fault(fault);
-  if (phone.dead || fault === 'lost request') throw failure();
+  if ((world.requests += 1) > MOST_REQUESTS || phone.dead || fault === 'lost request') throw failure();
   if (fault === 'proxy page') return new Response('<h1>Welcome</h1>', { status: random.pick([401, 403, 502]) });
   if (fault === 'late repeat') world.lateRequests.push(again);
 
@@ -80,4 +83,4 @@ const createPhone = async (world, name, person) => {
   return Object.assign(state, { close: () => device.close().then(() => database.sqlite.close()), device, reboot });
 };
 
-export { createPhone };
+export { createPhone, MOST_REQUESTS };

@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { CONTENT_ACTIONS } from './contentActions.js';
 import { FAMILY_ACTIONS } from './familyActions.js';
+import { MOST_REQUESTS } from './phone.js';
 import { SYNC_ACTIONS } from './syncActions.js';
 import { judge } from './verdict.js';
 import { createWorld, isExpected, tally } from './world.js';
@@ -58,7 +59,12 @@ const runSeed = async (seed, { databaseUrl, live } = {}) => {
 
     return { actions, faults };
   } catch (error) {
-    return { actions, error, faults, log };
+    return {
+      actions,
+      error: world.requests > MOST_REQUESTS ? new Error('A device kept sending.') : error,
+      faults,
+      log,
+    };
   } finally {
     await Promise.all(world.phones.map((phone) => phone.close()));
     await world.server.close();

@@ -24,6 +24,7 @@ const createWorld = async (seed, databaseUrl) => {
     model: createModel(),
     phones: [],
     random,
+    requests: 0,
     restores: 0,
     seed,
     solo: random.chance(33),
