@@ -112,6 +112,43 @@ onEachDatabase((open) => {
     expect((await send(adult, create(), answers[3].mark)).results).toEqual([accepted]);
   });
 
+  test('a push that is stuck on its connection, or on the file store, holds up no later one', async () => {
+    const server = await open();
+    const { blobs, database } = server.context;
+    const { admin, attach, create, edit } = await createFamily(server);
+    const item = create();
+    const file = attach(item);
+    await admin.write(item, file.write);
+    await admin.must(`PUT ${file.path}`, file.bytes);
+
+    // Gives, once `method` has been called, a function that lets that call go on.
+    const holdUp = (owner, method) =>
+      new Promise((called) => {
+        const real = owner[method];
+        owner[method] = (...values) => {
+          owner[method] = real;
+
+          return new Promise(called).then(() => real(...values));
+        };
+      });
+
+    const connecting = holdUp(database, 'transact');
+    const stuck = admin.write(create());
+    const connect = await connecting;
+    server.clock.now += 1000;
+    expect(await admin.write(create())).toEqual(accepted);
+    connect();
+    expect(await stuck).toEqual(accepted);
+
+    const [waiting, removing] = [holdUp(database, 'transact'), holdUp(blobs, 'remove')];
+    const purge = admin.write(edit(file.write, { blob: null, state: 'purged' }));
+    const lock = await waiting;
+    expect(await admin.write(create())).toEqual(accepted);
+    lock();
+    (await removing)();
+    expect(await purge).toEqual(accepted);
+  });
+
   test('after a rotation only the newest key is taken, and a re-encryption disturbs no edit', async () => {
     const server = await open();
     const family = await createFamily(server);

@@ -4,6 +4,9 @@ import { toRow } from './rows.js';
 import { requireMember } from '../households/access.js';
 import { changeHousehold } from '../households/change.js';
 
+// A queue that has waited this long may be on a dead connection, so later pushes start another.
+const GATHER_MS = 100;
+
 // A push that is refused keeps its `error`, and holds up no other.
 const storePushes = async (context, change, pushes) => {
   for (const push of pushes) {
@@ -21,23 +24,27 @@ const storePushes = async (context, change, pushes) => {
   return change.household;
 };
 
-// Pushes that wait for the same household's lock take it together, and become one commit.
-const queueFor = (context, id) => {
-  const { pushQueues } = context;
-  if (pushQueues.has(id)) return pushQueues.get(id);
+// Pushes that wait for the same household's lock under the same `key` take it together, and become one commit.
+const queueFor = (context, id, key) => {
+  const { now, pushQueues } = context;
+  const open = pushQueues.get(key);
+  if (open && Math.abs(now() - open.since) < GATHER_MS) return open;
 
-  const queue = { pushes: [] };
-  const close = () => pushQueues.get(id) === queue && pushQueues.delete(id);
+  const queue = { pushes: [], since: now() };
+  const close = () => pushQueues.get(key) === queue && pushQueues.delete(key);
+  const store = (change) => {
+    close();
 
-  pushQueues.set(id, queue);
-  queue.stored = changeHousehold(
-    context,
-    id,
-    (change) => (close(), storePushes(context, change, queue.pushes)),
-  ).finally(close);
+    return storePushes(context, change, queue.pushes);
+  };
+
+  pushQueues.set(key, queue);
+  queue.stored = changeHousehold(context, id, store).finally(close);
 
   return queue;
 };
+
+const hasAttachment = ({ writes }) => writes.some(({ row }) => row.kind === 'attachment');
 
 const push = async (context, { household: id, input, member }) => {
   const operations = input.operations.map(({ exempt, writes }) => ({
@@ -45,7 +52,8 @@ const push = async (context, { household: id, input, member }) => {
     writes: writes.map(({ base, envelope }) => ({ base, row: toRow(id, envelope) })),
   }));
   const own = { member, operations, seen: input.seen };
-  const queue = queueFor(context, id);
+  // A push that may free a file goes alone, since its answer waits for the file store.
+  const queue = queueFor(context, id, operations.some(hasAttachment) ? own : id);
 
   queue.pushes.push(own);
   const household = await queue.stored;
