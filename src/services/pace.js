@@ -1,4 +1,4 @@
-// A phone does the cipher's work on another thread, so there is nothing to spread out.
+// A phone encrypts on another thread and answers in a later task, so there is nothing to spread out.
 const paced = (task) => task;
 
 export { paced };
