@@ -111,6 +111,7 @@ const REQUEST = {
   deleteAccount: z.object({ entry: z.optional(signedEntry), marker: z.optional(marker) }),
   join: z.object({ code: z.string().check(z.trim(), z.toUpperCase(), z.length(INVITE_LENGTH)) }),
   confirmJoin: z.object({ proof: signature }),
+  roster: z.object({ seen }),
   rosterChange,
   grants: z.object({ grants }),
   rejectGrants: z.object({ keyIds: list(id, 1, LIMITS.rosterEntries) }),

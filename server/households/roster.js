@@ -8,6 +8,7 @@ import { planAt, PLANS } from '../../protocol/limits.js';
 import { isAdmin } from '../../protocol/roster.js';
 import { findJoin } from '../accounts/account.js';
 import { insist } from '../Refusal.js';
+import { requireSeen } from '../sync/commits.js';
 
 const requireSeats = ({ now }, { premiumUntil }, count) =>
   insist(count <= PLANS[planAt(premiumUntil, now())].members, 'limit', { total: 'members' });
@@ -63,6 +64,7 @@ const getRoster = async (context, call) => {
   const view = await readHousehold(context, call.household);
   const membership = view.head && (await findMembership(db, call.household, call.member));
   if (!membership) await requireMember(db, view, call.member);
+  await requireSeen(db, view.household, call.input.seen);
 
   const length = Math.min(view.household.rosterLength, (membership?.removedBy ?? Infinity) + 1);
 

@@ -54,7 +54,7 @@ const ROUTES = {
     schema: REQUEST.household,
   },
   'DELETE /household': { handle: eraseHousehold, schema: REQUEST.erase },
-  'GET /roster': { handle: getRoster },
+  'GET /roster': { handle: getRoster, schema: REQUEST.roster },
   'POST /roster': { handle: changeRoster, hourly: 600, large: true, schema: REQUEST.rosterChange },
   'POST /members/:id/approve': { handle: approveMember, hourly: 600, large: true, schema: REQUEST.rosterChange },
   'PATCH /members/:id': { handle: changeMember, hourly: 600, large: true, schema: REQUEST.rosterChange },

@@ -26,6 +26,8 @@ const EMPTY_META = {
   joining: null,
   keys: {},
   notices: [],
+  // The member ids that this device's user had before the present identity.
+  predecessors: [],
   receipt: null,
   removed: null,
   roster: null,

@@ -97,7 +97,7 @@ const mergeOwn = async (vault, copy, copies) => {
     .flatMap((id) => head.categories[id].keys);
   const isHeld = (row, other) => row && !row.locked && descends(row, other);
   const lacking = copies.filter((row) => isVisible(row.category) && !isHeld(currentRow(vault.held.get(row.id)), row));
-  const steps = copy.steps.filter((step) => step.type !== 'restore' || isVisible(step.copy.category));
+  const steps = copy.steps.filter((step) => step.type !== 'restore' || step.carried || isVisible(step.copy.category));
 
   await commit(vault, {
     meta: {

@@ -83,8 +83,16 @@ const approve = async (vault, id, role = 'adult') => {
 
 const decline = (vault, id) => request(vault, 'DELETE', `/members/${id}`);
 
-const setRole = (vault, id, role) =>
-  asAdmin(vault, ['PATCH', `/members/${id}`], (draft) => (memberOf(draft, id).role = role));
+// Before a member gives up access. A file that will not go stays on the device, as "Not synced".
+const sendFirst = async (vault) => {
+  await connectIfShared(vault);
+  await sendEverything(vault).catch(() => syncText(vault));
+};
+
+const setRole = async (vault, id, role) => {
+  if (id === vault.identity.member) await sendFirst(vault);
+  await asAdmin(vault, ['PATCH', `/members/${id}`], (draft) => (memberOf(draft, id).role = role));
+};
 
 const removeMember = (vault, id) =>
   asAdmin(vault, ['PATCH', `/members/${id}`], (draft) => memberOf(draft, id) && delete draft.members[id]).catch(
@@ -104,9 +112,7 @@ const setAccess = (vault, { access = {}, teenEdit }) =>
 const leave = async (vault) => {
   const { member } = vault.identity;
 
-  await connectIfShared(vault);
-  // A file that will not go stays on the device, as "Not synced".
-  await sendEverything(vault).catch(() => syncText(vault));
+  await sendFirst(vault);
   // The open poll can hear of it first, and dropping the household cuts off this request's own answer.
   await changeRoster(vault, ['PATCH', `/members/${member}`], (draft) => delete draft.members[member]).catch((error) =>
     vault.exclusive(() => unless(() => !headOf(vault))(error)),

@@ -24,7 +24,8 @@ const succeed = async (vault, change) => {
   const { identity, successor } = vault;
   const { successorToken: token, ...account } = vault.meta.account;
   const statements = [...(change.statements ?? []), await rewrap(vault)];
-  const meta = { account: { ...account, phraseConfirmed: false, token }, ...change.meta };
+  const predecessors = [...vault.meta.predecessors, identity.member];
+  const meta = { account: { ...account, phraseConfirmed: false, token }, predecessors, ...change.meta };
 
   vault.identity = successor;
   await commit(vault, { ...change, meta, statements }).catch((error) => {

@@ -34,6 +34,12 @@ const tickId = (checklist, entry) => deriveId('tick', checklist, entry);
 // Steps that hold something that a person typed or attached, and so are never dropped unseen.
 const carriesContent = (step) => step.type === 'create' || step.type === 'edit' || Boolean(step.carried);
 
+// A live copy that this device's user last wrote, or whose file they attached.
+const isOwn = ({ identity, meta }, { addedBy, author, kind, state }) =>
+  state === 'live' &&
+  kind !== 'tick' &&
+  [author, addedBy].some((member) => member === identity.member || meta.predecessors.includes(member));
+
 const contentOf = (step) => step.copy ?? { ...step.file, data: step.data };
 
 const advance = (copy, step, changes) => ({
@@ -98,6 +104,7 @@ export {
   contentOf,
   COPIED,
   hasUnseenChild,
+  isOwn,
   obstacle,
   queuesOf,
   replacement,

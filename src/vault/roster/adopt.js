@@ -4,6 +4,7 @@ import { canSee, isAdmin, newestKey, visibleCategories } from '../../../protocol
 import { headOf, interrupt, NO_SYNC } from '../context.js';
 import { succeed } from '../identity/succeed.js';
 import { strandedSteps, withRestores } from '../outbox/rescue.js';
+import { isOwn } from '../outbox/steps.js';
 import { commit } from '../storage/commit.js';
 
 // Rows that go are gone from the outbox's restore steps too. What the member wrote stays, as "Not synced", and so
@@ -12,12 +13,7 @@ const queuesWithout = (vault, dropped) => {
   const remaining = (step) => {
     if (step.type !== 'restore' || step.carried || !dropped.includes(step.copy.category)) return [step];
 
-    const isOwn =
-      [step.author, step.copy.addedBy].includes(vault.identity.member) &&
-      step.copy.state === 'live' &&
-      step.kind !== 'tick';
-
-    return isOwn ? [{ ...step, carried: true }] : [];
+    return isOwn(vault, step.copy) ? [{ ...step, carried: true }] : [];
   };
   const queues = new Map([...vault.queues].map(([root, steps]) => [root, steps.flatMap(remaining)]));
 

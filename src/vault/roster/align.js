@@ -4,13 +4,16 @@ import { newGrants, sealGrants } from './grants.js';
 import { isAdmin } from '../../../protocol/roster.js';
 import { headOf } from '../context.js';
 import { reconcile } from '../sync/reconcile.js';
-import { request, settle } from '../sync/request.js';
+import { request, seenBy, settle } from '../sync/request.js';
 import { VaultError } from '../VaultError.js';
 
-const fetchEntries = (vault) =>
-  request(vault, 'GET', '/roster').then(
-    ({ entries }) => entries,
+// Gives undefined if the server has lost a commit that this device has `seen`.
+const fetchEntries = (vault, seen) =>
+  request(vault, 'GET', seen ? `/roster?seen=${seen}` : '/roster').then(
+    ({ entries }) => entries ?? [],
     (error) => {
+      if (seen && error.reason === 'reset') return undefined;
+
       const absent = error.reason === 'no-household' || (error.reason === 'erased' && vault.meta.sync.revive);
       if (!absent) throw error;
 
@@ -40,9 +43,15 @@ const forked = (vault, theirs) => {
 const alignRoster = async (vault) => {
   const { epoch } = vault;
   const { hashes, head } = vault.meta.roster;
-  const [ours, theirs] = [await readEntries(vault), await fetchEntries(vault)];
-  const shared = sharedLength(hashes, theirs);
+  const [ours, theirs] = [await readEntries(vault), await fetchEntries(vault, seenBy(vault.meta.sync))];
+  // A restore is noted before any entry takes rows away, since some of them may now exist only here.
+  if (!theirs) {
+    const noted = await settle(vault, epoch, () => reconcile(vault).then(() => true));
 
+    return noted && alignRoster(vault);
+  }
+
+  const shared = sharedLength(hashes, theirs);
   if (shared === theirs.length && shared < hashes.length) {
     await upload(vault, ours).catch((error) => {
       throw error.reason === 'fork' ? forked(vault, []) : error;
