@@ -1,4 +1,4 @@
-import { bytesOf, memberOf, recordsOf, startServer, titlesOf, twoDevices } from './support.js';
+import { bytesOf, loseNextReply, memberOf, recordsOf, startServer, titlesOf, twoDevices } from './support.js';
 import { MB } from '../../../protocol/limits.js';
 import {
   addDevice,
@@ -43,6 +43,49 @@ describe('a file that only one phone has', () => {
     expect(await admin.readFile(file)).toHaveLength(6 * MB);
   });
 
+  test.each([
+    ['the reply to its record was lost', (adult) => loseNextReply(adult)],
+    [
+      "a hotel's page answered its upload",
+      (adult, file) => {
+        adult.ports.isMetered = async () => false;
+        adult.intercept = (url, options, send) => {
+          if (!url.endsWith(file)) return send(url, options);
+          Object.assign(adult, { intercept: undefined, offline: true });
+
+          return new Response('<h1>Welcome, guest</h1>');
+        };
+      },
+    ],
+    [
+      'the server was restored',
+      async (adult) => {
+        await adult.syncNow();
+        const backup = await adult.server.snapshot();
+        await addItem(adult, 'Later');
+        await adult.syncNow();
+        await adult.server.restore(backup);
+        adult.offline = true;
+      },
+    ],
+  ])('outlives such a move when %s', async (_, mishap) => {
+    const { admin, adult, closed, item } = await fileWaitingForWifi();
+    const file = await attach(adult, item, bytesOf(6 * MB, 1));
+    await mishap(adult, file);
+    await expect(adult.syncNow()).rejects.toMatchObject({ reason: 'offline' });
+    adult.offline = false;
+
+    await admin.syncNow();
+    await admin.apply([{ category: closed, id: item, type: 'move' }]);
+    await syncAll(admin, adult);
+    expect(adult.getState().sync.refused.map(({ id }) => id)).toContain(file);
+
+    await admin.setAccess({ access: { [closed]: { adult: 'view' } } });
+    await adult.syncNow({ asked: file });
+    expect(adult.getState().sync.refused).toEqual([]);
+    expect(await admin.readFile(file)).toHaveLength(6 * MB);
+  });
+
   test('outlives the removal of its member, who can save it elsewhere', async () => {
     const { admin, adult, file } = await fileWaitingForWifi();
 
@@ -71,6 +114,32 @@ describe('a file that only one phone has', () => {
     await adult.leave();
 
     expect(adult.getState()).toMatchObject({ stage: 'no-household', sync: { refused: [{ id: file }] } });
+  });
+
+  test('is still counted after a pull that was answered before its record went', async () => {
+    const { first, second } = await twoDevices();
+    const item = await addItem(first, 'Deed');
+    await first.syncNow();
+    let release;
+    const held = new Promise((answered) => {
+      first.intercept = async (url, options, send) => {
+        const response = await send(url, options);
+        if (!release) await new Promise((resolve) => answered((release = resolve)));
+        else if (options.method === 'POST') first.offline = true;
+
+        return response;
+      };
+    });
+    const slow = first.syncNow().catch(() => {});
+    await held;
+
+    const file = await attach(first, item, bytesOf(9));
+    await first.syncNow().catch(() => {});
+    release();
+    await Promise.all([slow, second.syncNow()]);
+
+    expect(second.getState().transfers[file].state).toBe('waiting');
+    expect(await first.onlyHere()).toMatchObject({ files: 1 });
   });
 
   test('that keeps failing does not hold up the next', async () => {

@@ -97,6 +97,23 @@ describe('what a restored server lacks stays with its author, and nothing else o
   });
 });
 
+test('a file that a restored server lacks is "Not synced" if its item was moved out of its author\'s sight', async () => {
+  const { admin, members, server } = await family('adult');
+  const [adult, closed] = [members[0], categoryId(admin, 'mortgage')];
+  const id = await addItem(admin, 'Deed');
+  await admin.setAccess({ access: { [closed]: { adult: 'none' } } });
+  await syncAll(admin, adult);
+  const backup = await server.snapshot();
+  await attach(adult, id, bytesOf(9), 'deed.pdf');
+  await adult.syncNow();
+
+  await server.restore(backup);
+  await admin.apply([{ category: closed, id, type: 'move' }]);
+  await syncAll(admin, adult);
+
+  expect([adult.getRecords(), notSynced(adult)]).toEqual([[], ['deed.pdf']]);
+});
+
 test('an admin who steps down first sends what a restored server lacks', async () => {
   const { admin, author, file } = await rolledBack();
 

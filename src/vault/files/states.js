@@ -42,4 +42,4 @@ const transfersOf = (vault) => {
   return transfers;
 };
 
-export { attachmentsOf, isUploaded, isUrgent, transfersOf };
+export { attachmentsOf, isUrgent, transfersOf };

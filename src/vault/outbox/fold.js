@@ -6,8 +6,10 @@ import { mayWrite } from '../../../protocol/records.js';
 import { canSee } from '../../../protocol/roster.js';
 
 // A device's steps for one record are sent in order, so a row that has reached a step's counter contains that step.
-// This is what makes a retry after a lost reply harmless.
-const isIn = (row, step) => step.type !== 'restore' && row?.ancestry?.[step.actor] >= step.n;
+// This is what makes a retry after a lost reply harmless. A file is sent only once its record has come back, so one
+// whose record went out of sight before that is still only here.
+const isIn = (row, step) =>
+  step.type !== 'restore' && row?.ancestry?.[step.actor] >= step.n && !(step.file && row.state === 'moved');
 
 // After an edit has become a conflict copy, the steps that built on that edit belong to the copy.
 const follow = (step, target) => {

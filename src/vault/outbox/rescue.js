@@ -1,7 +1,6 @@
 import { familyIds } from './apply.js';
-import { queuesOf } from './steps.js';
+import { isOwn, queuesOf } from './steps.js';
 import { newId } from '../context.js';
-import { isUploaded } from '../files/states.js';
 import { withHistory } from '../records/history.js';
 import { currentRow } from '../records/rows.js';
 import { copyOf } from '../records/view.js';
@@ -41,18 +40,22 @@ const withRestores = (existing, steps) => {
   return queues;
 };
 
+const hasOwnFile = (vault, row) => Boolean(row.blob) && isOwn(vault, row) && vault.files.has(row.blob.sha256);
+
 // Steps that keep the held copies of these ids when their rows are replaced. Call it inside `exclusive`.
 const rescue = async (vault, ids) => {
   const rows = ids.map((id) => currentRow(vault.held.get(id))).filter((row) => row && !row.locked);
 
   return (await withHistory(vault, rows)).map((copy) => {
     const left = vault.held.get(copy.id).filter(({ state }) => state === 'moved');
-
-    return restoreStep(
+    const step = restoreStep(
       vault,
       { ...copy, left: left.map(({ category }) => category) },
       { children: familyIds(vault, copy.id), parentData: copyOf(vault, copy.parent)?.data },
     );
+
+    // A server that has an attachment's record may still lack its file.
+    return isOwn(vault, copy) ? { ...step, own: true, stranded: hasOwnFile(vault, copy) } : step;
   });
 };
 
@@ -60,8 +63,7 @@ const rescue = async (vault, ids) => {
 const strandedSteps = (vault, isLeaving) =>
   vault.meta.sync.missingBlobs
     .map((id) => currentRow(vault.held.get(id)))
-    .filter((row) => row?.state === 'live' && row.addedBy === vault.identity.member && isLeaving(row))
-    .filter(({ blob, id }) => vault.files.has(blob.sha256) && !isUploaded(vault, id))
+    .filter((row) => row && hasOwnFile(vault, row) && isLeaving(row))
     .map((row) => ({
       ...restoreStep(vault, { ...row, history: [] }, { parentData: copyOf(vault, row.parent)?.data }),
       carried: true,

@@ -19,7 +19,7 @@ const fresh = (step, category) => {
 };
 
 const create = (family, step, context) => {
-  if (family.has(step.id)) return {};
+  if (family.has(step.id)) return step.file && family.get(step.id).state === 'moved' ? { blocked: 'elsewhere' } : {};
 
   if (!step.parent) {
     // Until it is sent, a conflict copy goes wherever its original has gone.
@@ -116,6 +116,9 @@ const onRecord = (family, step, context) => {
 const runStep = (family, step, context) => {
   const outcome = ({ create, restore, tick }[step.type] ?? onRecord)(family, step, context);
   const outOfReach = !context.behind && (outcome.blocked === 'access' || outcome.blocked === 'elsewhere');
+
+  // What the member wrote, and can now neither see nor put back, is shown as "Not synced".
+  if (outOfReach && step.own && !step.carried && !outcome.writes) return { steps: [{ ...step, carried: true }] };
 
   // A pin, a tick or a delete for a record that has gone out of sight has nothing left to say.
   return outOfReach && step.type !== 'restore' && !carriesContent(step) ? {} : outcome;

@@ -45,12 +45,14 @@ const storePage = async (vault, page, incoming) => {
   const { cursor, mark, missingBlobs, more, premiumUntil, totals } = page;
   const change = await receive(vault, incoming);
   const now = vault.ports.clock.now();
+  // A push can overtake a page, which then knows nothing of that push's files.
+  const isLater = (id) => vault.held.get(id)?.some(({ seq }) => seq > parseInt(mark, 10));
   const next = {
     ...sync,
     behind: more,
     cursor,
     first: false,
-    missingBlobs,
+    missingBlobs: [...new Set([...missingBlobs, ...sync.missingBlobs.filter(isLater)])],
     premiumUntil,
     pulled: mark,
     replace: undefined,
