@@ -48,6 +48,12 @@ const newestKey = (head, categoryId) => head.categories[categoryId]?.keys.at(-1)
 const losesReader = (before, after, categoryId) =>
   Object.keys(before.members).some((id) => canSee(before, id, categoryId) && !canSee(after, id, categoryId));
 
+// True if some role sees `to` and does not see `from`.
+const reveals = ({ categories }, from, to) =>
+  ['adult', 'teen'].some(
+    (role) => categories[from]?.access[role] === 'none' && categories[to]?.access[role] !== 'none',
+  );
+
 // The head that a chain ends in, for entries that were checked when they were stored.
 const storedHead = (entries) => ({
   ...JSON.parse(entries.at(-1).body),
@@ -67,6 +73,7 @@ export {
   losesReader,
   memberIdOf,
   newestKey,
+  reveals,
   ROLES,
   ROSTER_FORMAT,
   storedHead,

@@ -87,6 +87,7 @@ const describe = (vault, head, change, made) => {
   if (isNew) made.set(change.id, current);
 
   const step = { ...change, kind, parent: current.parent };
+  if (change.type === 'move') step.from = current.category;
   if (change.data && parent && kind !== 'tick') step.parentData = parent.data;
 
   return change.type === 'trash' || change.type === 'purge'

@@ -5,10 +5,23 @@ import { deriveId } from '../../../protocol/bytes.js';
 
 const copyId = (id, { at, author, data }) => deriveId('copy', id, author, at, data);
 
-const conflictCopy = (step, current) => {
+// What was typed after a move belongs where its author put it, wherever the server still has the original.
+const placeOf = (original, { movedTo }) =>
+  movedTo ? { category: movedTo, placed: true } : { category: original.category };
+
+const conflictCopy = (step, current, context) => {
   const id = copyId(step.id, step);
   const { data, kind, parent, parentData } = step;
-  const copy = { category: current.category, conflictOf: step.id, data, id, kind, parent, parentData, type: 'create' };
+  const copy = {
+    ...placeOf(current, context),
+    conflictOf: step.id,
+    data,
+    id,
+    kind,
+    parent,
+    parentData,
+    type: 'create',
+  };
 
   return {
     divert: [[step.id, { data, id, parent, whole: current.state !== 'live' }]],
@@ -17,7 +30,8 @@ const conflictCopy = (step, current) => {
 };
 
 // A child whose parent was deleted goes, under a new id, to a conflict copy of that parent.
-const rehome = (step, { data, file }, parent, { behind, copiesOf, diverted, rowOf }) => {
+const rehome = (step, { data, file }, parent, context) => {
+  const { behind, copiesOf, diverted, movedTo, rowOf } = context;
   // The child's own row may be on a later page.
   if (behind) return { blocked: 'pending' };
 
@@ -29,12 +43,12 @@ const rehome = (step, { data, file }, parent, { behind, copiesOf, diverted, rowO
   const existing = diverted.get(parent.id);
   const home = existing ?? {
     data: parent.data ?? step.parentData,
-    id: deriveId('home', parent.id),
+    id: deriveId('home', parent.id + (movedTo ?? '')),
     parent: null,
     whole: true,
   };
   const id = idIn(home.id);
-  const shell = { ...home, category: parent.category, conflictOf: parent.id, kind: parent.kind, type: 'create' };
+  const shell = { ...home, ...placeOf(parent, context), conflictOf: parent.id, kind: parent.kind, type: 'create' };
   const child = { data, file, id, kind: step.kind, parent: home.id, parentData: home.data, type: 'create' };
 
   return {

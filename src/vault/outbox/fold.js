@@ -90,6 +90,7 @@ const fold = (root, queue, held, rules) => {
     if (moved && !alsoHere) return;
 
     const outcome = runStep(shown, step, context);
+    context.movedTo = outcome.movedTo ?? context.movedTo;
     if (outcome.notice) result.notices.push(outcome.notice);
     for (const [id, target] of outcome.divert ?? []) {
       context.diverted.set(id, target);

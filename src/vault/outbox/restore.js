@@ -2,7 +2,9 @@ import { dequal } from 'dequal';
 
 import { copyId, rehome } from './conflicts.js';
 import { beside, COPIED, hasUnseenChild, obstacle, replacement, withChildren } from './steps.js';
+import { deriveId } from '../../../protocol/bytes.js';
 import { hasContent } from '../../../protocol/records.js';
+import { canSee, reveals } from '../../../protocol/roster.js';
 import { descends, joinAncestry } from '../records/ancestry.js';
 
 // A `restore` step holds a whole copy that the server lacks, holds older, or has replaced with something unreadable.
@@ -36,6 +38,10 @@ const place = (family, step, copy, context) => {
 
   const parent = family.get(copy.parent);
   if (obstacle(parent)) return { blocked: obstacle(parent) };
+  // With its category went the copy of its parent that would have been put back there.
+  if (!canSee(context.head, context.member, copy.category) && reveals(context.head, copy.category, parent.category)) {
+    return { blocked: 'access' };
+  }
   if (parent.state === 'live' || (parent.state === 'trashed' && copy.state === 'trashed')) {
     return { writes: [beside(parent, copy)] };
   }
@@ -44,6 +50,24 @@ const place = (family, step, copy, context) => {
   const file = copy.blob ? { blob: copy.blob, fileKey: copy.fileKey } : undefined;
 
   return isNews ? rehome(step, { data: copy.data, file }, parent, context) : {};
+};
+
+// The move that the server lost. Its actor is derived, so it counts once however many devices make it.
+const moveAgain = (step, current) => {
+  const { ancestry, category, id, kind } = step.copy;
+  const move = { category, from: current.category, id, kind, parent: null, restored: true, type: 'move' };
+
+  return { ...replacement(step, 'move', move), actor: deriveId('move', id, Object.entries(ancestry).sort()) };
+};
+
+// Neither version descends from the other. In different categories, both end up in the one that fewer people see.
+const diverged = (step, current, { head }) => {
+  const { copy } = step;
+  const hides = !copy.parent && reveals(head, copy.category, current.category);
+  const placed = hides ? step : { ...step, copy: { ...copy, category: current.category } };
+  const { divert, steps = [] } = dequal(copy.data, current.data) ? {} : keepBoth(placed, current);
+
+  return { divert, steps: hides ? [moveAgain(step, current), ...steps] : steps };
 };
 
 const restore = (family, step, context) => {
@@ -62,9 +86,12 @@ const restore = (family, step, context) => {
   if (copy.state === 'moved') return newer && (found || context.behind) ? { blocked: 'elsewhere', writes: [copy] } : {};
   if (newer && (copy.state === 'live' || !hasUnseenChild(family, step))) return place(family, step, copy, context);
 
-  if (!hasContent(copy) || dequal(copy.data, current?.data)) return {};
+  if (!hasContent(copy)) return {};
+  if (COPIED.has(copy.kind) && current?.state !== 'moved') {
+    return current ? diverged(step, current, context) : place(family, step, copy, context);
+  }
+  if (dequal(copy.data, current?.data)) return {};
   if (current?.state === 'moved') return { blocked: 'elsewhere', writes: [copy] };
-  if (COPIED.has(copy.kind)) return current ? keepBoth(step, current) : place(family, step, copy, context);
 
   return hasContent(current) && copy.at > current.at
     ? place(family, step, { ...copy, ancestry: joinAncestry(copy.ancestry, current.ancestry) }, context)

@@ -5,6 +5,7 @@ import { restore } from './restore.js';
 import { advance, carriesContent, COPIED, hasUnseenChild, obstacle, withChildren } from './steps.js';
 import { LIMITS } from '../../../protocol/limits.js';
 import { hasContent } from '../../../protocol/records.js';
+import { reveals } from '../../../protocol/roster.js';
 import { tombstone } from '../records/rows.js';
 
 const write = (copy, step, changes) => ({ writes: [advance(copy, step, changes)] });
@@ -23,7 +24,7 @@ const create = (family, step, context) => {
 
   if (!step.parent) {
     // Until it is sent, a conflict copy goes wherever its original has gone.
-    const original = step.conflictOf && context.rowOf(step.conflictOf);
+    const original = step.conflictOf && !step.placed && context.rowOf(step.conflictOf);
 
     return original?.state === 'moved' ? { blocked: 'elsewhere' } : fresh(step, original?.category ?? step.category);
   }
@@ -69,7 +70,9 @@ const ON_RECORD = {
     if (COPIED.has(step.kind) && !(live && dequal(current.data, step.base))) {
       const parent = family.get(step.parent);
 
-      return parent && parent.state !== 'live' ? rehome(step, step, parent, context) : conflictCopy(step, current);
+      return parent && parent.state !== 'live'
+        ? rehome(step, step, parent, context)
+        : conflictCopy(step, current, context);
     }
 
     const newer = step.kind === 'item' ? [authored(current, current.data), ...(current.newer ?? [])] : [];
@@ -79,10 +82,16 @@ const ON_RECORD = {
 
   keep: (current, step) => (current.conflictOf ? write(current, step, { conflictOf: undefined }) : {}),
 
-  move: (current, step, family) =>
-    hasContent(current) && current.category !== step.category
-      ? withChildren(family, advance(current, step, { category: step.category }), step)
-      : {},
+  move: (current, step, family, { behind, head }) => {
+    const { category, from = current.category } = step;
+    // Of two moves made apart, the one that fewer people see stands.
+    if (current.category !== from && reveals(head, current.category, category)) return {};
+    // The steps after it may have to wait for a later page, and still need to know where they belong.
+    if (!hasContent(current)) return { blocked: behind && 'pending', movedTo: category };
+    if (current.category === category) return {};
+
+    return { ...withChildren(family, advance(current, step, { category }), step), movedTo: category };
+  },
 
   patch: (current, step) =>
     current.state === 'live' &&

@@ -11,6 +11,8 @@ import { tombstone } from '../records/rows.js';
  *   { blocked }          a reason to wait; `writes`, if any, are only shown
  *   { steps, divert }    steps that replace it, and where later steps for the same record must go
  *   { notice } or {}     nothing: it is done with
+ *
+ * A move also gives `movedTo`, the category in which the steps after it were made.
  */
 
 // Kinds whose concurrent edits both survive. For the others the later edit wins.

@@ -11,6 +11,7 @@ import { commit } from '../storage/commit.js';
 // does an attachment whose file never reached the server.
 const queuesWithout = (vault, dropped) => {
   const remaining = (step) => {
+    if (step.restored && dropped.includes(step.category)) return [];
     if (step.type !== 'restore' || step.carried || !dropped.includes(step.copy.category)) return [step];
 
     return isOwn(vault, step.copy) ? [{ ...step, carried: true }] : [];
