@@ -1,4 +1,4 @@
-import { tokenOf } from './model.js';
+import { newLine, tokenOf } from './model.js';
 import { markPaid } from '../src/modules/payments.js';
 
 const ENTRIES = ['a', 'b', 'c', 'd'];
@@ -21,8 +21,7 @@ const pickRecord = (world, phone, kinds, state = 'live') =>
     ),
   );
 
-// A record and all that grew from it share one set of the categories that users have put them in.
-const placesOf = ({ model }, record) => model.saves.get(tokenOf(record)).places;
+const lineOf = ({ model }, record) => model.saves.get(tokenOf(record)).line;
 
 // A save counts once the engine has said so. One that was cut short may or may not have been stored.
 const saving = async ({ model }, token, task) => {
@@ -40,7 +39,7 @@ const create = (kind, fields) => (world, phone) => {
   const category = world.random.pick(editable(phone));
   if (!category) return undefined;
 
-  const title = world.model.save(phone, { places: new Set([category]) });
+  const title = world.model.save(phone, { line: newLine(category), madeIn: category });
 
   return saving(world, title, () =>
     phone.device.apply([{ category, data: { ...fields, title }, id: phone.device.newId(), kind, type: 'create' }]),
@@ -53,7 +52,8 @@ const addChild = (parentKind, kind) => (world, phone) => {
   if (!parent) return undefined;
 
   const bytes = kind === 'attachment' ? world.random.bytes(40) : undefined;
-  const token = world.model.save(phone, { bytes, places: placesOf(world, parent) });
+  const line = Object.assign(lineOf(world, parent), { hasChild: true });
+  const token = world.model.save(phone, { bytes, line, madeIn: parent.category });
 
   return saving(world, token, async () => {
     const content = bytes ? { data: { name: token }, file: await device.stageFile(bytes) } : { data: { title: token } };
@@ -62,8 +62,12 @@ const addChild = (parentKind, kind) => (world, phone) => {
 };
 
 const saveEdit = async (world, phone, record) => {
-  const title = world.model.save(phone, { places: placesOf(world, record) });
-  world.model.excuse(tokenOf(record), 'overwritten');
+  const [line, replaced] = [lineOf(world, record), tokenOf(record)];
+  line.forked ||= [...world.model.saves.values()].some((save) => save.replaced === replaced);
+
+  const { category: madeIn } = phone.device.getRecord(record.id) ?? record;
+  const title = world.model.save(phone, { line, madeIn, replaced });
+  world.model.excuse(replaced, 'overwritten');
   await saving(world, title, () =>
     phone.device.apply([{ base: record.data, data: { ...record.data, title }, id: record.id, type: 'edit' }]),
   );
@@ -80,6 +84,7 @@ const onRecord = (kinds, state, task) => async (world, phone) => {
 const change = (phone, { id }, fields) => phone.device.apply([{ id, ...fields }]).then(() => undefined);
 
 const remove = (type) => (world, phone, record) => {
+  lineOf(world, record).deleted = true;
   for (const seen of shown(phone, ({ id, parent }) => id === record.id || parent === record.id))
     world.model.excuse(tokenOf(seen), 'deleted');
 
@@ -118,7 +123,7 @@ const CONTENT_ACTIONS = {
     4,
     onRecord(['item', 'trip', 'checklist'], 'live', (world, phone, record) => {
       const category = world.random.pick(editable(phone));
-      placesOf(world, record).add(category);
+      world.model.move(phone, lineOf(world, record), category);
 
       return change(phone, record, { category, type: 'move' });
     }),

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 
+const LACKS_FILE = ['downloading', 'queued', 'waiting'];
+
 // What users did, kept with no help from the engine. Each save writes a token that no other save has, as its title
 // or its file's name.
 const tokenOf = ({ data }) => data?.title ?? data?.name;
@@ -10,30 +12,67 @@ const mayRead = (head, member, category) => {
   return role === 'admin' || ['view', 'edit'].includes(head.categories[category]?.access[role]);
 };
 
+// A record and all that grew from it. It is `forked` once two saves have replaced the same one.
+const newLine = (category) => ({
+  deleted: false,
+  forked: false,
+  hasChild: false,
+  moves: [],
+  places: new Set([category]),
+  refiled: false,
+});
+
+// With its file, if it has one.
+const holds = ({ device }, token) => {
+  const { sync, transfers } = device.getState();
+
+  return [...device.getRecords(), ...sync.refused].some(
+    (record) => tokenOf(record) === token && !LACKS_FILE.includes(transfers[record.id]?.state),
+  );
+};
+
 const createModel = () => {
   const saves = new Map();
+  // Each loss of a category, in order.
+  const losses = [];
   const model = {
-    // Why a token may be missing at the end. Only a user's own act, or the documented double failure, excuses one.
+    // Why a token may be missing at the end: a user's own act.
     excuse: (token, why) => saves.has(token) && (saves.get(token).excuse ??= why),
     // Dates that were marked paid, by anyone and by the founder, and entries that only the founder has ticked.
     paid: new Map(),
+    // True once phones may have gone separate ways: the server was restored, or sync was turned off.
+    parted: false,
     saves,
     ticks: new Map(),
   };
 
   model.save = (phone, details) => {
     const token = `t${saves.size}`;
-    saves.set(token, { closed: [], phone, ...details });
+    saves.set(token, { earlierMoves: details.line.moves.length, orphaned: [], phone, ...details });
 
     return token;
   };
 
-  // An edit is gone for good only if the server lost it and its author's phone also lost a category that it was in.
-  model.serverRestored = () => saves.forEach((save) => (save.rolledBack = true));
-  model.shutOut = (phone, categories) =>
-    saves.forEach((save) => save.phone === phone && save.closed.push(...categories));
-  model.isShutOut = ({ closed, places }) => closed.some((category) => places.has(category));
-  model.isExcused = (save) => save.excuse || (save.rolledBack && model.isShutOut(save));
+  model.move = (phone, line, category) => {
+    line.moves.push({ category, phone });
+    line.places.add(category);
+  };
+
+  const lostSight = (phone, { line }, since = 0) =>
+    losses.slice(since).some((loss) => loss.phone === phone && line.places.has(loss.category));
+  model.shutOut = (phone, categories) => losses.push(...categories.map((category) => ({ category, phone })));
+  model.isShutOut = (save) => lostSight(save.phone, save);
+
+  // A save whose author had already lost it with its category depends, after a restore, on the phones that hold it.
+  model.serverRestored = (phones) => {
+    model.parted = true;
+    saves.forEach((save, token) => {
+      if (!model.isShutOut(save) || holds(save.phone, token)) return;
+      save.orphaned.push({ holders: phones.filter((phone) => holds(phone, token)), since: losses.length });
+    });
+  };
+  model.isExcused = (save) =>
+    save.excuse || save.orphaned.some(({ holders, since }) => holders.every((phone) => lostSight(phone, save, since)));
 
   // Every pull is checked against the roster that the server itself names.
   const heads = new Map();
@@ -51,19 +90,26 @@ const createModel = () => {
       model.leak = `${phone.name} was sent something from a closed category`;
   };
 
+  // A save belongs where it was made, or where a move took it that its own phone had not made before.
+  const belongs = ({ earlierMoves, line, madeIn, phone }, category) =>
+    model.parted
+      ? line.places.has(category)
+      : category === madeIn ||
+        line.moves.some((move, index) => move.category === category && (move.phone !== phone || index >= earlierMoves));
+
   // Content may show only where a user has put it, and only to a member who can see that category.
   model.checkSight = (phone) => {
     const categories = phone.device.getState().household?.categories.map(({ id }) => id) ?? [];
     assert(!model.leak, model.leak);
 
     for (const record of phone.device.getRecords()) {
-      const places = saves.get(tokenOf(record))?.places;
+      const save = saves.get(tokenOf(record));
       assert(categories.includes(record.category), `${phone.name} shows a record of a closed category`);
-      assert(!places || places.has(record.category), `${tokenOf(record)} is in a category where nobody put it`);
+      assert(!save || belongs(save, record.category), `${tokenOf(record)} is in a category where nobody put it`);
     }
   };
 
   return model;
 };
 
-export { createModel, tokenOf };
+export { createModel, newLine, tokenOf };

@@ -16,7 +16,7 @@ const restore = (pickState) => async (world) => {
   if (state === null || world.restores === MOST_RESTORES) return undefined;
 
   world.restores += 1;
-  world.model.serverRestored();
+  world.model.serverRestored(world.phones);
   await world.server.restore(state);
 
   return '';
@@ -41,12 +41,13 @@ const SYNC_ACTIONS = {
   'write snapshot': [2, async (world, { device }) => (await device.refreshSnapshot()) ?? ''],
   'switch sync': [
     1,
-    async ({ random }, { device }) => {
+    async ({ model, random }, { device }) => {
       const { household, sync } = device.getState();
+      if (household?.members.length !== 1) return undefined;
 
-      return household?.members.length === 1
-        ? (await device.setSync(!sync.enabled, { erase: random.chance(30) })) ?? String(!sync.enabled)
-        : undefined;
+      model.parted = true;
+
+      return (await device.setSync(!sync.enabled, { erase: random.chance(30) })) ?? String(!sync.enabled);
     },
   ],
   'come online': [4, (world, { device }) => (device.offline ? String((device.offline = false)) : undefined)],

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
 
 import { attend } from './familyActions.js';
 import { tokenOf } from './model.js';
 import { isExpected } from './world.js';
+import { LIMITS } from '../protocol/limits.js';
 
 const ROUNDS = 8;
 
@@ -67,10 +69,12 @@ const calmDown = async (world, observe) => {
   const categories = device.getState().household.categories.map(({ id }) => id);
   for (const phone of world.phones.filter((one) => stateOf(one).household?.role === 'admin')) {
     const isHomeless = (change) =>
-      [...(world.model.saves.get(tokenOf(change))?.places ?? [])].some((id) => !categories.includes(id));
+      [...(world.model.saves.get(tokenOf(change))?.line.places ?? [])].some((id) => !categories.includes(id));
 
     for (let change; (change = stateOf(phone).sync.refused.find(isHomeless)); ) {
-      world.model.saves.get(tokenOf(change)).places.add(categories[0]);
+      const { line } = world.model.saves.get(tokenOf(change));
+      line.refiled = true;
+      world.model.move(phone, line, categories[0]);
       await phone.device.refile(change.id, categories[0]).catch(() => phone.device.discard(change.id));
     }
   }
@@ -106,13 +110,41 @@ const checkSurvival = async ({ model }, fresh, outsiders) => {
   }
 };
 
-// A deleted record's content may come back once, as the home of a child that was added meanwhile.
+// A deleted record's content may come back, as the home of a child that was added meanwhile: once for each place that
+// it has been in. A payment keeps its title when it is paid, so whole contents are compared.
 const checkNothingDoubled = ({ model }, fresh) => {
   const live = recordsOf(fresh).filter(({ kind, state }) => state === 'live' && kind !== 'tick');
 
-  for (const [token, { excuse, shared }] of model.saves) {
-    const records = live.filter((record) => tokenOf(record) === token);
-    assert(records.length < 2 || shared || excuse, `${token} is doubled`);
+  for (const record of live) {
+    const { deleted, hasChild, places } = model.saves.get(tokenOf(record)).line;
+    const homes = deleted && hasChild && !record.parent ? places.size : 0;
+    const same = live.filter(({ data }) => isDeepStrictEqual(data, record.data));
+
+    assert(same.length <= 1 + homes, `${tokenOf(record)} is doubled`);
+  }
+};
+
+const checkNoFalseCopy = ({ model }, fresh) => {
+  for (const record of recordsOf(fresh).filter(({ conflictOf }) => conflictOf)) {
+    const { deleted, forked } = model.saves.get(tokenOf(record)).line;
+    assert(forked || deleted || model.parted, `${tokenOf(record)} is a conflict copy, but nothing conflicted`);
+  }
+};
+
+// An item's history is the saves that led to it, each once and in order. Only a new record starts a shorter one.
+const checkHistory = async ({ model }, fresh) => {
+  for (const record of recordsOf(fresh).filter(({ kind }) => kind === 'item')) {
+    const { line, replaced } = model.saves.get(tokenOf(record));
+    const earlier = [];
+    for (let token = replaced; token; token = model.saves.get(token).replaced) earlier.push(token);
+
+    const history = (await fresh.device.history(record.id)).map(tokenOf);
+    const length = record.conflictOf || line.refiled ? history.length : LIMITS.history;
+    assert.deepEqual(
+      history,
+      earlier.slice(0, length),
+      `${tokenOf(record)} has the history ${history}, not ${earlier}`,
+    );
   }
 };
 
@@ -155,6 +187,8 @@ const judge = async (world, observe) => {
     phones.filter((phone) => !members.includes(phone)),
   );
   checkNothingDoubled(world, fresh);
+  checkNoFalseCopy(world, fresh);
+  await checkHistory(world, fresh);
   checkIntents(world, fresh);
 };
 
