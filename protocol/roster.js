@@ -48,11 +48,10 @@ const newestKey = (head, categoryId) => head.categories[categoryId]?.keys.at(-1)
 const losesReader = (before, after, categoryId) =>
   Object.keys(before.members).some((id) => canSee(before, id, categoryId) && !canSee(after, id, categoryId));
 
-// True if some role sees `to` and does not see `from`.
-const reveals = ({ categories }, from, to) =>
-  ['adult', 'teen'].some(
-    (role) => categories[from]?.access[role] === 'none' && categories[to]?.access[role] !== 'none',
-  );
+const isClosedTo = (head, role, categoryId) => head?.categories[categoryId]?.access[role] === 'none';
+
+// True if some role sees `to` and does not see `from`. A removed member has no head.
+const reveals = (head, from, to) => ROLES.some((role) => isClosedTo(head, role, from) && !isClosedTo(head, role, to));
 
 // The head that a chain ends in, for entries that were checked when they were stored.
 const storedHead = (entries) => ({

@@ -90,6 +90,13 @@ const checkConvergence = (members, fresh) => {
   }
 };
 
+const checkShutOut = (outsiders) => {
+  for (const phone of outsiders) {
+    const { household, sync } = stateOf(phone);
+    assert(!household || sync.problem === 'fork', `${phone.name} is no member, yet keeps the household`);
+  }
+};
+
 const checkSurvival = async ({ model }, fresh, outsiders) => {
   const kept = outsiders.flatMap((phone) => [...recordsOf(phone), ...stateOf(phone).sync.refused]).map(tokenOf);
 
@@ -179,13 +186,11 @@ const judge = async (world, observe) => {
     (phone) =>
       isMember(phone) && stateOf(phone).household && (phone.person.founder || stateOf(phone).sync.problem !== 'fork'),
   );
+  const outsiders = phones.filter((phone) => !members.includes(phone));
 
   checkConvergence(members, fresh);
-  await checkSurvival(
-    world,
-    fresh,
-    phones.filter((phone) => !members.includes(phone)),
-  );
+  checkShutOut(outsiders);
+  await checkSurvival(world, fresh, outsiders);
   checkNothingDoubled(world, fresh);
   checkNoFalseCopy(world, fresh);
   await checkHistory(world, fresh);

@@ -39,7 +39,7 @@ const place = (family, step, copy, context) => {
   const parent = family.get(copy.parent);
   if (obstacle(parent)) return { blocked: obstacle(parent) };
   // With its category went the copy of its parent that would have been put back there.
-  if (!canSee(context.head, context.member, copy.category) && reveals(context.head, copy.category, parent.category)) {
+  if (reveals(context.head, copy.category, parent.category) && !canSee(context.head, context.member, copy.category)) {
     return { blocked: 'access' };
   }
   if (parent.state === 'live' || (parent.state === 'trashed' && copy.state === 'trashed')) {
