@@ -1,4 +1,5 @@
 import { openValue } from './fields.js';
+import { byUrgency } from './shutoffs.js';
 import { HEALTH, NO, YES } from './templates/index.js';
 import { sortItems } from './titles.js';
 import { fold } from '../search/fold.js';
@@ -6,14 +7,9 @@ import { fold } from '../search/fold.js';
 // The order in which a hospital desk asks.
 const CARD_ORDER = ['medical', 'allergy', 'medication', 'healthInsurance', 'insurance'];
 
-// A burst pipe is the likeliest reason to look, and does the most damage by the minute.
-const SHUTOFF_ORDER = ['Water', 'Gas', 'Electricity'];
-
-const urgency = ({ data }) => {
-  const index = SHUTOFF_ORDER.indexOf(openValue(data, 'utility'));
-
-  return index < 0 ? SHUTOFF_ORDER.length : index;
-};
+// The name runs to the last apostrophe, so "Ann’s mother’s pills" are not Ann’s.
+const PROFILE_OF = /^(.+)['’]s? (?:medical|health|profile)\b/i;
+const THING_OF = /^(.+)['’]s? \S/i;
 
 const place = ({ data }) => CARD_ORDER.indexOf(data.template);
 
@@ -29,16 +25,27 @@ const spaced = (text) =>
 
 const nameKey = (name = '') => name.trim().normalize('NFC').toLowerCase();
 
+const profileName = ({ template, title }) => (template === 'medical' ? PROFILE_OF.exec(title)?.[1] : undefined);
+
+// A plan is left out, because "Ann’s work plan" may cover the whole family.
+const nameInTitle = (item) => {
+  const { template, title } = item.data;
+  if (template === 'medical') return profileName(item.data) ?? title;
+
+  return isCover(item) ? undefined : THING_OF.exec(title)?.[1];
+};
+
 // A medical item joins a card only by name: a guess could put one person's allergy on another's card.
 const peopleOf = (items) => {
   const cards = new Map();
   const cardFor = (key, name) => cards.get(key) ?? cards.set(key, { items: [], key, name }).get(key);
 
-  const subjects = new Set(items.map(({ data }) => nameKey(data.about)));
+  const subjects = new Set(items.map(({ data }) => nameKey(data.about?.trim() || profileName(data))));
 
   for (const item of items) {
     const { about, template, title } = item.data;
-    const name = about?.trim() || (template === 'medical' && subjects.has(nameKey(title)) && title.trim());
+    const titled = nameInTitle(item)?.trim();
+    const name = about?.trim() || (subjects.has(nameKey(titled)) && titled);
 
     if (name) cardFor(nameKey(name), name).items.push(item);
     else if (template === 'medical') cardFor(`${fold(title)} ${item.id}`, title).items.push(item);
@@ -94,7 +101,7 @@ const emergencyOf = (items, categories) => {
     contacts: those(isEmergencyContact),
     people: peopleOf(those(isMedical).sort((a, b) => place(a) - place(b))),
     plans: those(({ data }) => data.template === 'plan'),
-    shutoffs: those(({ data }) => data.template === 'shutoff').sort((a, b) => urgency(a) - urgency(b)),
+    shutoffs: those(({ data }) => data.template === 'shutoff').sort(byUrgency),
   };
 };
 

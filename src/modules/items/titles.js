@@ -1,4 +1,5 @@
-import { kindOf, openValue } from './fields.js';
+import { kindOf } from './fields.js';
+import { utilityOf } from './shutoffs.js';
 import { GLYPH } from '../icons.js';
 import { memoByIdentity } from '../memoByIdentity.js';
 import { templateOf } from './templates/index.js';
@@ -18,7 +19,7 @@ const glyphOf = ({ data }) => {
 
   const { glyph, glyphs } = templateOf(data.template);
 
-  return glyphs?.get(openValue(data, 'utility')) ?? glyph;
+  return glyphs?.get(utilityOf(data)) ?? glyph;
 };
 
 // The second line of a row: who it is about, and the first thing in it that is no secret.

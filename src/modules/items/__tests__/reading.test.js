@@ -9,6 +9,7 @@ import {
   emergencyOf,
   expiries,
   generate,
+  glyphOf,
   linkOf,
   nearExpiries,
   sortItems,
@@ -163,6 +164,44 @@ test('the water shutoff comes first, and a profile titled with just a name is on
   expect(people.map(({ items, name }) => [name, items.length])).toEqual([
     ['Chris', 2],
     ['Chris’s mother', 1],
+  ]);
+});
+
+test('a shutoff with no utility chosen is placed by its title, and the main one leads unless another is pinned', () => {
+  const order = (...items) => titles(emergencyOf(items, []).shutoffs);
+  const main = item('shutoff', 'Main water valve');
+  const breaker = item('shutoff', 'A water heater breaker');
+  const tap = (others) => item('shutoff', 'Garden tap', { utility: 'Water' }, others);
+
+  expect(order(breaker, item('shutoff', 'Gas meter'), tap(), main)).toEqual([
+    'Main water valve',
+    'Garden tap',
+    'Gas meter',
+    'A water heater breaker',
+  ]);
+  expect(order(main, tap({ pinned: true }))).toEqual(['Garden tap', 'Main water valve']);
+  expect([main, breaker].map(glyphOf)).toEqual(['water', 'flash']);
+});
+
+test('a title that says whose it is puts an item on that person’s card, and on nobody else’s', () => {
+  const { people } = emergencyOf(
+    [
+      item('medical', 'Sofia’s medical profile'),
+      item('medication', 'Inhaler', {}, { about: 'Sofia' }),
+      item('medical', "James' health"),
+      item('allergy', 'James’s peanut allergy'),
+      item('medication', 'Sofia’s old tablets', {}, { about: 'James' }),
+      item('medication', 'Sofia’s mother’s pills'),
+      item('medication', 'Children’s ibuprofen'),
+      item('healthInsurance', 'James’s work plan'),
+    ],
+    [],
+  );
+
+  expect(people.map(({ items, name }) => [name, ...titles(items)])).toEqual([
+    ['James', "James' health", 'James’s peanut allergy', 'Sofia’s old tablets', 'James’s work plan'],
+    ['Sofia', 'Sofia’s medical profile', 'Inhaler', 'James’s work plan'],
+    ['', 'Children’s ibuprofen', 'Sofia’s mother’s pills'],
   ]);
 });
 
