@@ -1,8 +1,7 @@
 import { entriesOf } from './entries.js';
 import { fold } from './fold.js';
 import { displayValue } from '../items/fields.js';
-import { templateOf } from '../items/templates/index.js';
-import { titleOf } from '../items/titles.js';
+import { summaryOf, titleOf } from '../items/titles.js';
 import { TEXT } from '../strings/index.js';
 
 const LEAD_CHARS = 24;
@@ -70,7 +69,7 @@ const reasonFor = (records, record, terms) => {
   const sought = terms.filter((term) => !title.includes(term));
   if (!sought.length) return undefined;
 
-  const { about, fields, notes, template } = record.data;
+  const { about, fields, notes } = record.data;
   const holds = (text) => sought.some((term) => fold(text).includes(term));
   const places = [
     ...fields.filter(({ secret }) => !secret).map((field) => [field.label, field.value, displayValue(field)]),
@@ -85,7 +84,7 @@ const reasonFor = (records, record, terms) => {
   const field = fields.find((candidate) => holds(candidate.label));
   if (field) return field.secret ? field.label : `${field.label}: ${excerpt(displayValue(field), [])}`;
 
-  return TEXT.vault.search.related(templateOf(template).name, sought[0]);
+  return TEXT.vault.search.related(summaryOf(record), sought[0]);
 };
 
 export { highlighted, reasonFor };

@@ -200,7 +200,7 @@ const vault = {
     label: 'Search',
     none: 'Nothing found',
     noneText: 'Try another word, or fewer. Secrets are never searched.',
-    related: (template, term) => `${template}, related to “${term}”`,
+    related: (summary, term) => `${summary} · related to “${term}”`,
     similar: 'No exact match. These are close.',
   },
 

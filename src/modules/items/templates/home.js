@@ -36,9 +36,9 @@ const home = [
     example: 'Water shutoff',
     words: 'shut turn off cutoff valve mains emergency',
     related: {
-      electric: 'breaker fuse box consumer unit power',
-      gas: 'smell leak meter',
-      water: 'stopcock stop tap burst pipe leak flood',
+      electric: 'breaker fuse box consumer unit power outage blackout',
+      gas: 'smell leaking meter',
+      water: 'stopcock stop tap burst frozen pipes leaking flooding flooded',
     },
     assumesRelated: true,
     invitesPhoto: true,

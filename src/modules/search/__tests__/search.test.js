@@ -29,7 +29,9 @@ const reason = (query) => {
 test.each([
   ['wifi', ['Wi-Fi at the cabin', 'Upstairs'], undefined],
   ['wi fi', ['Wi-Fi at the cabin', 'Upstairs'], undefined],
-  ['stopcock', ['Main valve'], 'Shutoff, related to “stopcock”'],
+  ['stopcock', ['Main valve'], 'Cellar · related to “stopcock”'],
+  ['pipes leaking', ['Main valve'], 'Cellar · related to “pipes”'],
+  ['smell', ['Gas valve'], 'Shutoff · related to “smell”'],
   ['valve', ['Gas valve', 'Main valve', 'Garden'], undefined],
   ['cellar valve', ['Main valve'], 'Where it is: Cellar'],
   ['5550142', ['House cover'], 'Claims phone: 555-0142'],
