@@ -66,9 +66,9 @@ const Approve = ({ route }) => {
       title={approve.title(name)}
     >
       {failure}
+      <RoleChoice value={role} onChange={setRole} />
       <Text>{approve.text(name)}</Text>
       <CheckWords words={words} />
-      <RoleChoice value={role} onChange={setRole} />
     </Screen>
   );
 };
