@@ -64,6 +64,7 @@ const account = {
     createCaption: 'You will be its admin, and can invite the others.',
     join: 'Join a household',
     joinCaption: 'Enter the invite code that an admin gave you.',
+    phrase: 'Enter a recovery phrase',
     signOut: 'Sign out',
     text: 'Start a vault for your family, or join an existing one.',
     title: (name) => (name ? `Hello, ${name}` : 'Hello'),
@@ -111,7 +112,6 @@ const account = {
       title: 'Erase this device’s vault?',
     },
     hint: 'All 24 words, in order, with spaces between them.',
-    keyGone: 'Your vault is on this device, but its key is not. Nothing has been erased.',
     label: 'Recovery phrase',
     lost: 'I lost my phrase',
     newIdentity: {
@@ -119,8 +119,13 @@ const account = {
       text: 'A device where you are still signed in shows the phrase in Settings. Otherwise you start with an empty vault, and an admin can invite you back. Nothing is deleted.',
       title: 'Start again without it?',
     },
-    text: 'This email already has a household. The phrase that you wrote down opens it on this device.',
     title: 'Enter your recovery phrase',
+    why: {
+      'needs-phrase': 'Your vault is on this device, but its key is not. Nothing has been erased.',
+      new: 'This email already has a household. The phrase that you wrote down opens it on this device.',
+      'no-household':
+        'If you replaced your identity on another device, enter the new phrase. A phrase that you had lost and have found again works too.',
+    },
   },
 
   loading: {

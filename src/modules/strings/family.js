@@ -93,6 +93,7 @@ const family = {
     asking: (email) => `Pending · ${email}`,
     former: 'Former members',
     formerCaption: 'See which secrets they could read',
+    oldDevices: (name) => `${name}’s old devices`,
     pending: 'Waiting to join',
     seats: (amount, limit) => `${amount} of ${limit} members`,
     secondAdmin: {
@@ -147,6 +148,8 @@ const family = {
     empty: 'No secrets to change',
     emptyText: 'Nothing that they could open holds a password, a code or another secret.',
     guessed: 'This device did not make the removal, so every item with a secret is listed.',
+    oldDevices: (name) =>
+      `${name}’s old devices get nothing new, but whoever unlocks one may read these. Change them in the real world, then here.`,
     text: (name) =>
       `${name} gets nothing new, but may remember or have copied these. Change them in the real world, then here.`,
     title: 'Secrets to change',
@@ -176,9 +179,10 @@ const family = {
   devices: {
     current: 'This device',
     replace: 'Replace my identity',
+    replaced: 'Identity replaced. Write down your new phrase.',
     replacing: {
       action: 'Replace',
-      text: 'You get a new recovery phrase, and the old one stops working. Your other devices drop the household until you sign in there with the new one, so sync them first.',
+      text: 'You get a new recovery phrase, and the old one stops working. Your other devices drop the household until you choose “Enter a recovery phrase” there, so sync them first.',
       title: 'Replace your identity?',
     },
     seen: (moment) => `Last seen ${moment}`,

@@ -13,6 +13,7 @@ import {
   Text,
   useAttempt,
   useConfirm,
+  useToast,
   useUnlock,
   View,
 } from '../../components';
@@ -22,7 +23,7 @@ import { formatMoment } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectAccount, selectSync, vault } from '../../store';
-import { selectIsAdmin } from '../../store/family';
+import { replaceIdentity, selectIsAdmin } from '../../store/family';
 
 const { devices: words } = TEXT.family;
 
@@ -31,6 +32,7 @@ const listDevices = () => vault.listDevices();
 const Devices = ({ navigation }) => {
   const attempt = useAttempt();
   const confirm = useConfirm();
+  const toast = useToast();
   const unlock = useUnlock();
   const { member, signedIn } = useSelector(selectAccount);
   const { enabled } = useSelector(selectSync);
@@ -44,7 +46,12 @@ const Devices = ({ navigation }) => {
 
   const handleReplace = async () => {
     if (!(await confirm({ ...words.replacing, danger: true })) || !(await unlock())) return;
-    if ((await attempt(() => vault.replaceIdentity())).ok) navigation.navigate('phrase');
+    if (!(await attempt(replaceIdentity)).ok) return;
+
+    toast(words.replaced);
+    // The secrets wait under the new phrase, and show once it is written down.
+    navigation.navigate('exposed', { id: member });
+    navigation.navigate('phrase');
   };
 
   return (

@@ -12,24 +12,26 @@ const { enter } = TEXT.account;
 const EnterPhrase = () => {
   const attempt = useAttempt();
   const confirm = useConfirm();
-  const keyGone = useSelector(selectStage) === 'needs-phrase';
+  const stage = useSelector(selectStage);
   const [lost, setLost] = useState(false);
-  useLeaveGuard(!keyGone && !lost, { question: TEXT.account.signIn.leave });
+  useLeaveGuard(stage === 'new' && !lost, { question: TEXT.account.signIn.leave });
 
   // A new key is never made over existing data: that has to be erased first, and only by choice.
   const handleLost = async () => {
-    if (!keyGone) setLost(await confirm(enter.newIdentity));
+    if (stage === 'new') setLost(await confirm(enter.newIdentity));
     else if (await confirm({ ...enter.erase, danger: true })) await attempt(() => vault.signOut());
   };
 
   if (lost) return <NameForm onBack={() => setLost(false)} />;
 
   return (
-    <Screen subtitle={keyGone ? enter.keyGone : enter.text} title={enter.title}>
+    <Screen subtitle={enter.why[stage]} title={enter.title}>
       <PhraseForm action={enter.action} onSubmit={(text) => vault.enterPhrase(text)} />
-      <Button plain small onPress={handleLost}>
-        {enter.lost}
-      </Button>
+      {stage !== 'no-household' && (
+        <Button plain small onPress={handleLost}>
+          {enter.lost}
+        </Button>
+      )}
     </Screen>
   );
 };

@@ -10,7 +10,7 @@ import { GLYPH } from '../../modules/icons';
 import { mainSecret, sortItems } from '../../modules/items';
 import { TEXT } from '../../modules/strings';
 import { selectHousehold } from '../../store';
-import { readExposure } from '../../store/family';
+import { hasReturned, readExposure } from '../../store/family';
 import { selectItems } from '../../store/items';
 
 const { exposed } = TEXT.family;
@@ -18,9 +18,10 @@ const { exposed } = TEXT.family;
 const renderItem = ({ item }) => <SecretRow item={item} />;
 
 const Secrets = memo(function Secrets({ id, items }) {
-  const { names } = useSelector(selectHousehold);
+  const household = useSelector(selectHousehold);
   const { error, value } = useFetched(useCallback(async () => ({ ids: await readExposure(id) }), [id]));
 
+  const name = household.names[id];
   const known = value?.ids;
   const loaded = Boolean(value || error);
   const listed = useMemo(() => {
@@ -34,7 +35,7 @@ const Secrets = memo(function Secrets({ id, items }) {
       data={loaded ? listed : []}
       empty={loaded ? <Empty glyph={GLYPH.done} text={exposed.emptyText} title={exposed.empty} /> : <Spinner />}
       renderItem={renderItem}
-      subtitle={exposed.text(names[id])}
+      subtitle={hasReturned(household, id) ? exposed.oldDevices(name) : exposed.text(name)}
       title={exposed.title}
     >
       <Rotation />

@@ -10,7 +10,7 @@ import { Rotation } from '../../components/Rotation';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
 import { selectAccount, selectHousehold, selectPlan, selectSync, vault } from '../../store';
-import { selectIsLastAdmin } from '../../store/family';
+import { hasReturned, selectIsLastAdmin } from '../../store/family';
 
 const { invite, members: words } = TEXT.family;
 
@@ -86,7 +86,7 @@ const Members = ({ navigation }) => {
               caption={words.formerCaption}
               glyph={GLYPH.key}
               key={id}
-              title={names[id]}
+              title={hasReturned({ members, names }, id) ? words.oldDevices(names[id]) : names[id]}
             />
           ))}
         </Section>

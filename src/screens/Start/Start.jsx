@@ -3,7 +3,7 @@ import React, { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { style } from './Start.style';
-import { Button, Screen, Tile } from '../../components';
+import { Button, Screen, Tile, View } from '../../components';
 import { FamilyNotices } from '../../components/FamilyNotices';
 import { GLYPH } from '../../modules/icons';
 import { TEXT } from '../../modules/strings';
@@ -47,9 +47,16 @@ const Start = ({ navigation }) => {
         onPress={handleJoin}
         style={style.choice}
       />
-      <Button plain small onPress={() => navigation.navigate('restore')}>
-        {welcome.restore}
-      </Button>
+      <View>
+        {signedIn && (
+          <Button plain small onPress={() => navigation.navigate('enterPhrase')}>
+            {start.phrase}
+          </Button>
+        )}
+        <Button plain small onPress={() => navigation.navigate('restore')}>
+          {welcome.restore}
+        </Button>
+      </View>
     </Screen>
   );
 };

@@ -22,7 +22,7 @@ const accountRoutes = [
   {
     name: 'enterPhrase',
     kind: 'screen',
-    stages: ['new', 'needs-phrase'],
+    stages: ['new', 'needs-phrase', 'no-household'],
     starts: 'needs-phrase',
     load: () => import('../EnterPhrase').then(({ EnterPhrase }) => EnterPhrase),
   },

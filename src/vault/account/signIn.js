@@ -124,7 +124,7 @@ const unlockWith = (vault, identity) =>
 const switchIdentity = async (vault, text, { bring } = {}) => {
   const identity = await identityOf(text);
   const { account, session } = await proveSuccessor(vault, identity).catch(asWrongPhrase);
-  if (!account.household) throw new VaultError('no-household');
+  if (!account.household) throw new VaultError('wrong-phrase');
 
   const found = await fetchHousehold(vault, session, account.household, identity.member);
   if (bring) await gather(vault);
