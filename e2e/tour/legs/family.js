@@ -1,5 +1,5 @@
 import { createPerson } from '../../../src/vault/testing/index.js';
-import { newEmail } from '../../support/index.js';
+import { expect, newEmail } from '../../support/index.js';
 import { ITEMS, NAMES } from '../household.js';
 
 const family = async ({ open, seed, server }) => {
@@ -11,13 +11,14 @@ const family = async ({ open, seed, server }) => {
   await asking.confirmJoin();
   await asking.close();
 
-  const { tap, visit } = await open(admin);
+  const { page, tap, visit } = await open(admin);
   await tap('Settings', /^Members/);
   await visit('members', name);
   await tap('Invite someone');
   await visit('dialog-invite', 'Copy link');
   await tap('Close', new RegExp(`^${name}`));
   await visit('approve', 'The words match');
+  await expect(page.getByRole('radio', { name: 'Teen' })).toBeInViewport({ ratio: 1 });
   await tap('Back', /^Jamie/);
   await visit('member', 'Remove from household');
   await tap('Remove from household');
