@@ -11,6 +11,7 @@ import { selectMayEdit } from '../../store/plans';
 import { Empty } from '../Empty';
 import { useDeletePlan } from '../hooks/useDeletePlan';
 import { useLeaveScreen } from '../hooks/useLeaveScreen';
+import { RefusedNotice } from '../RefusedNotice';
 import { Screen } from '../Screen';
 
 // Draws `view` for a record that is there and opens, and hands it the header that every such detail shares.
@@ -29,6 +30,7 @@ const PlanDetail = ({ editor, id, view: Detail }) => {
         ) : (
           <Empty glyph={GLYPH.trash} text={TEXT.plans.goneText} title={TEXT.plans.gone} />
         )}
+        <RefusedNotice id={id} />
       </Screen>
     );
   }

@@ -147,6 +147,7 @@ const sync = {
       text: 'It is kept here. Once you create or join a household, you can save it there.',
       title: 'You are no longer in its household',
     },
+    notice: { action: 'Review', title: 'Your change is kept on this device' },
     refile: 'Save to another category',
     refiled: (category) => `Saved to ${category}`,
     why: (reason) => REFUSALS[reason] ?? REFUSED,

@@ -9,6 +9,7 @@ import { ActionTiles, Button, Card, Empty, Screen, Text, useDialog } from '../..
 import { Attachments } from '../../components/Attachments';
 import { ConflictNotice } from '../../components/ConflictNotice';
 import { ItemFields } from '../../components/ItemFields';
+import { RefusedNotice } from '../../components/RefusedNotice';
 import { formatMoment } from '../../modules/days';
 import { GLYPH } from '../../modules/icons';
 import { templateOf, titleOf, wifiCode } from '../../modules/items';
@@ -27,6 +28,7 @@ const Item = ({ route }) => {
     return (
       <Screen>
         <Empty glyph={GLYPH.trash} text={words.goneText} title={words.gone} />
+        <RefusedNotice id={route.params.id} />
       </Screen>
     );
   if (item.locked)

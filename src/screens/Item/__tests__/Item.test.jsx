@@ -2,9 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { Linking, Platform } from 'react-native';
 
-import { synced } from '../../../../test/household';
+import { synced, until } from '../../../../test/household';
 import { phone, setAppState } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
+import { categoryId } from '../../../../test/seed';
 import { vault } from '../../../store';
 import { listDrafts } from '../../../store/drafts';
 
@@ -127,4 +128,20 @@ test('with no server, what has lain in the trash for 30 days goes only after a q
   await screen.findByText('The trash is empty');
   expect(vault.getRecord(ids[0])).toBeUndefined();
   later.mockRestore();
+});
+
+test('an edit that is saved after its category has closed leads to where it is kept', async () => {
+  const { admin } = await renderApp({ items: [WIFI], role: 'adult' });
+  await press(/^Home Wi-Fi/);
+  await press('Edit');
+  await type('Notes', 'In the attic');
+
+  await admin.setAccess({ access: { [categoryId(admin)]: { adult: 'none' } } });
+  await until(vault, ({ household }) => household.categories.length === 6);
+  await press('Save');
+  await screen.findByText('Your change is kept on this device');
+  await press('Review');
+
+  expect(await screen.findByText('In the attic')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save to another category' })).toBeOnTheScreen();
 });
