@@ -1,4 +1,4 @@
-import { bytesOf, recordsOf, syncedItem, titlesOf, twoDevices } from './support.js';
+import { bytesOf, loseNextReply, recordsOf, syncedItem, titlesOf, twoDevices } from './support.js';
 import { DAY_MS } from '../../../protocol/limits.js';
 import { addItem, attach, categoryId, editItem, syncAll } from '../testing/index.js';
 
@@ -118,6 +118,28 @@ test('a patch with an expectation counts once when two devices make it', async (
 
   expect(recordsOf(second, 'payment').map(({ data }) => data)).toEqual([{ due: 3 }]);
 });
+
+test.each([40, 41])(
+  'of %i ticks to and fro after a lost reply, at most two wait and the last one counts',
+  async (count) => {
+    const { first, second } = await twoDevices();
+    const parent = first.newId();
+    const tick = (turn) => first.apply([{ done: turn % 2 === 0, entry: 'a', parent, type: 'tick' }]);
+    await first.apply([{ category: categoryId(first), data: {}, id: parent, kind: 'checklist', type: 'create' }]);
+    await tick(1);
+    await first.syncNow();
+    await tick(0);
+    loseNextReply(first);
+    await expect(first.syncNow()).rejects.toMatchObject({ reason: 'offline' });
+
+    for (let turn = 1; turn <= count; turn += 1) await tick(turn);
+    await tick(count);
+    expect(first.getState().sync.waiting).toBeLessThanOrEqual(2);
+    await syncAll(first, second);
+
+    expect(recordsOf(second, 'tick')).toMatchObject([{ data: { done: count % 2 === 0 } }]);
+  },
+);
 
 test('what a full plan refuses stays on the device, and goes after an upgrade', async () => {
   const { first, second, server } = await twoDevices();

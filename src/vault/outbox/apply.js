@@ -14,7 +14,12 @@ import { VaultError } from '../VaultError.js';
 // Values are compared with what comes back from storage, so they go through JSON first.
 const plain = (value) => JSON.parse(JSON.stringify(value));
 
-const conflictCopies = (vault, id) => vault.records.filter(({ conflictOf }) => conflictOf === id);
+// Finds a record's conflict copies, with at most one pass over the vault however many records are asked about.
+const copyFinder = ({ records }) => {
+  let copies;
+
+  return (id) => (copies ??= records.filter(({ conflictOf }) => conflictOf)).filter((copy) => copy.conflictOf === id);
+};
 
 const familyIds = (vault, root) => [
   ...(vault.children.get(root) ?? []),
@@ -46,10 +51,10 @@ const checkPlan = (vault, steps) => {
 };
 
 // Adds the changes that one change implies.
-const expand = (vault, change) => {
+const expand = (vault, change, copiesOf) => {
   const current = copyOf(vault, change.id);
 
-  if (change.type === 'move') return [change, ...conflictCopies(vault, change.id).map(({ id }) => ({ ...change, id }))];
+  if (change.type === 'move') return [change, ...copiesOf(change.id).map(({ id }) => ({ ...change, id }))];
   if (change.type === 'untrash' && copyOf(vault, current?.parent)?.state === 'trashed') {
     return [{ id: current.parent, type: 'untrash' }, change];
   }
@@ -60,7 +65,7 @@ const expand = (vault, change) => {
   }
   if (change.type === 'edit' && !dequal(current?.data, change.base)) {
     // The editor was opened on a version that has since become a conflict copy.
-    const copy = conflictCopies(vault, change.id).find(({ data }) => dequal(data, change.base));
+    const copy = copiesOf(change.id).find(({ data }) => dequal(data, change.base));
     if (copy) return [{ ...change, id: copy.id }];
   }
 
@@ -117,18 +122,31 @@ const enqueue = (vault, changes, queues = new Map()) => {
   return { meta: { counter }, queues: withSteps(vault, queues, steps) };
 };
 
+// A tick replaces a waiting one that says the same, or a list that is ticked daily with no network would grow slower
+// with each. One that says the opposite stays, since the server may have taken it and the reply been lost.
+const withoutRepeats = (vault, changes, queues) => {
+  const trimmed = new Map(queues);
+
+  for (const { data, id, parent } of changes.filter(({ type }) => type === 'tick')) {
+    const isNeeded = (step) => step.id !== id || step.type !== 'tick' || step.data.done !== data.done;
+    trimmed.set(parent, (trimmed.get(parent) ?? vault.queues.get(parent) ?? []).filter(isNeeded));
+  }
+
+  return trimmed;
+};
+
 // Call it inside `exclusive`. `meta` and `queues` are stored in the same transaction.
 const applyNow = (vault, changes, { meta = {}, queues } = {}) => {
   const head = intendedHead({ ...vault.meta, ...meta });
   if (!head) throw new VaultError('no-household');
 
-  const made = new Map();
+  const [made, copiesOf] = [new Map(), copyFinder(vault)];
   const described = plain(changes)
-    .flatMap((change) => expand(vault, change))
+    .flatMap((change) => expand(vault, change, copiesOf))
     .map((change) => describe(vault, head, change, made));
   checkPlan(vault, described);
 
-  const queued = enqueue(vault, described, queues);
+  const queued = enqueue(vault, described, withoutRepeats(vault, described, queues));
   const attached = described.map(({ file }) => file?.blob.sha256).filter(Boolean);
   const staged = attached.length > 0 && { staged: vault.meta.staged.filter((name) => !attached.includes(name)) };
 
