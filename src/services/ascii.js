@@ -1,6 +1,7 @@
-import { strFromU8 } from 'fflate';
+import { aesDecryptAsync } from 'expo-crypto';
 
-// Expo's TextDecoder is JavaScript that looks at every byte. Read as Latin-1, ASCII takes a fifth of the time.
-const readAscii = (bytes) => strFromU8(bytes, true);
+// Expo's TextDecoder is JavaScript that looks at every byte. By way of base64, native code does all the work.
+const decryptAscii = async (sealed, key, options) =>
+  atob(await aesDecryptAsync(sealed, key, { ...options, output: 'base64' }));
 
-export { readAscii };
+export { decryptAscii };

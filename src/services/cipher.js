@@ -8,7 +8,17 @@ import {
   getRandomValues,
 } from 'expo-crypto';
 
+import { decryptAscii } from './ascii';
 import { paced } from './pace';
+
+// Android returns its whole output buffer, which can end in zero bytes that were never part of the message.
+const opening = (decrypt, cut) =>
+  paced(async (key, bytes, associated) => {
+    const sealed = AESSealedData.fromCombined(bytes);
+    const opened = await decrypt(sealed, key, { additionalData: associated });
+
+    return cut(opened, bytes.length - sealed.ivSize - sealed.tagSize);
+  });
 
 const cipher = {
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
@@ -21,13 +31,9 @@ const cipher = {
     (await aesEncryptAsync(bytes, key, { additionalData: associated })).combined(),
   ),
 
-  open: paced(async (key, bytes, associated) => {
-    const sealed = AESSealedData.fromCombined(bytes);
-    const opened = await aesDecryptAsync(sealed, key, { additionalData: associated });
+  open: opening(aesDecryptAsync, (bytes, length) => bytes.subarray(0, length)),
 
-    // Android returns its whole output buffer, which can end in zero bytes that were never part of the message.
-    return opened.subarray(0, bytes.length - sealed.ivSize - sealed.tagSize);
-  }),
+  openAscii: opening(decryptAscii, (text, length) => text.slice(0, length)),
 };
 
 export { cipher };

@@ -1,4 +1,3 @@
-import { readAscii } from './ascii';
 import { cipher } from './cipher';
 import { database } from './database';
 import { deviceName } from './deviceName';
@@ -20,7 +19,6 @@ const ports = {
   files,
   isMetered,
   keystore,
-  readAscii,
 };
 
 export { ports };

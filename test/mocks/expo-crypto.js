@@ -51,13 +51,16 @@ jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => {
     return SealedData.fromCombined(joined(iv, aes.update(bytesOf(plaintext)), aes.final(), aes.getAuthTag()));
   };
 
-  const decryptAsync = async ({ content }, { secret }, { additionalData }) => {
+  const decryptAsync = async ({ content }, { secret }, { additionalData, output }) => {
     const aes = createDecipheriv('aes-256-gcm', secret, content.subarray(0, IV_SIZE))
       .setAAD(bytesOf(additionalData))
       .setAuthTag(content.subarray(-TAG_SIZE));
 
     // Android returns a buffer of getOutputSize() bytes, which may be more than it wrote.
-    return joined(aes.update(content.subarray(IV_SIZE, -TAG_SIZE)), aes.final(), Buffer.alloc(android ? TAG_SIZE : 0));
+    const spare = Buffer.alloc(android ? TAG_SIZE : 0);
+    const plaintext = joined(aes.update(content.subarray(IV_SIZE, -TAG_SIZE)), aes.final(), spare);
+
+    return output === 'base64' ? Buffer.from(plaintext).toString('base64') : plaintext;
   };
 
   return { EncryptionKey, SealedData, decryptAsync, encryptAsync };

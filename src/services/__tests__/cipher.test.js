@@ -19,6 +19,7 @@ test.each([[[]], [[0]], [[1, 2, 0, 0]]])('%j comes back with no byte added or dr
 
   expect(sealed).toHaveLength(12 + values.length + 16);
   expect([...(await cipher.open(key, sealed, associated))]).toEqual(values);
+  expect(await cipher.openAscii(key, sealed, associated)).toBe(String.fromCharCode(...values));
 });
 
 test('it opens standard AES-256-GCM, and refuses a forgery', async () => {

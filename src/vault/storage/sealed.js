@@ -5,14 +5,17 @@ import { mapInBatches } from '../async.js';
 // JSON values sealed with the device key, each bound to its table and name.
 const associated = (table, name) => toBytes(`household/v1/${table}/${name}`);
 
-const openBytes = ({ deviceKey, ports }, table, { name, sealed }) =>
-  ports.cipher.open(deviceKey, sealed, associated(table, name));
+const openText = async ({ deviceKey, ports }, table, { name, sealed }) =>
+  toText(await ports.cipher.open(deviceKey, sealed, associated(table, name)));
+
+const openAscii = ({ deviceKey, ports }, table, { name, sealed }) =>
+  ports.cipher.openAscii(deviceKey, sealed, associated(table, name));
 
 const sealText = ({ deviceKey, ports }, table, name, text) =>
   ports.cipher.seal(deviceKey, toBytes(text), associated(table, name));
 
 const openRows = (vault, table, rows) =>
-  mapInBatches(rows, async (row) => [row.name, JSON.parse(toText(await openBytes(vault, table, row)))]);
+  mapInBatches(rows, async (row) => [row.name, JSON.parse(await openText(vault, table, row))]);
 
 const readAll = async (vault, table) =>
   openRows(vault, table, await vault.ports.database.all(`SELECT name, sealed FROM ${table} ORDER BY rowid`, []));
@@ -34,4 +37,4 @@ const storeValues = async (vault, table, pairs) => {
   return [...remove(table, 'name', gone), ...upsert(table, ['name', 'sealed'], rows)];
 };
 
-export { openBytes, readAll, readValues, sealText, storeValues };
+export { openAscii, readAll, readValues, sealText, storeValues };

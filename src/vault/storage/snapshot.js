@@ -1,5 +1,5 @@
 import { clear, transact, upsert } from './database.js';
-import { openBytes, sealText, storeValues } from './sealed.js';
+import { openAscii, sealText, storeValues } from './sealed.js';
 import { packAll, unpackAll } from './shapes.js';
 
 // The opened rows, sealed in bulk so that start-up decrypts a few parts instead of every record. It is only a cache:
@@ -30,10 +30,10 @@ const readSnapshot = async (vault) => {
 
   for (let part = 0; part < stored.length; part += 1) {
     const row = stored.find(({ name }) => name === nameOf(part, stored.length));
-    const bytes = row && (await openBytes(vault, 'snapshot', row).catch(() => undefined));
-    if (!bytes) return undefined;
+    const text = row && (await openAscii(vault, 'snapshot', row).catch(() => undefined));
+    if (!text) return undefined;
 
-    rows.push(unpackAll(JSON.parse(vault.ports.readAscii(bytes))));
+    rows.push(unpackAll(JSON.parse(text)));
   }
 
   return stored.length > 0 ? rows.flat() : undefined;

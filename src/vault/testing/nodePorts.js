@@ -1,5 +1,4 @@
 import Database from 'better-sqlite3';
-import { strFromU8 } from 'fflate';
 
 import { createCipheriv, createDecipheriv, createHash, createSecretKey, randomFillSync } from 'node:crypto';
 
@@ -11,15 +10,19 @@ const randomBytes = (length) => randomFillSync(new Uint8Array(length));
 // Test runners give each file its own Uint8Array, so Node's buffers are handed over as views.
 const asBytes = ({ buffer, byteOffset, length }) => new Uint8Array(buffer, byteOffset, length);
 
+const decrypt = (key, sealed, associated) => {
+  const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, NONCE), { authTagLength: TAG });
+  const plain = decipher.setAAD(associated).setAuthTag(sealed.subarray(-TAG)).update(sealed.subarray(NONCE, -TAG));
+  decipher.final();
+
+  return plain;
+};
+
 const nodeCipher = (random = randomBytes) => ({
   importKey: async (bytes) => createSecretKey(bytes),
-  open: async (key, sealed, associated) => {
-    const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, NONCE), { authTagLength: TAG });
-    const plain = decipher.setAAD(associated).setAuthTag(sealed.subarray(-TAG)).update(sealed.subarray(NONCE, -TAG));
-    decipher.final();
-
-    return asBytes(plain);
-  },
+  open: async (...values) => asBytes(decrypt(...values)),
+  // By way of base64, as on a phone.
+  openAscii: async (...values) => atob(decrypt(...values).toString('base64')),
   randomBytes: random,
   seal: async (key, bytes, associated) => {
     const nonce = random(NONCE);
@@ -94,7 +97,6 @@ const nodePorts = ({ fetch = globalThis.fetch, ...ports } = {}) => ({
   files: memoryFiles(fetch),
   isMetered: async () => false,
   keystore: memoryKeystore(),
-  readAscii: (bytes) => strFromU8(bytes, true),
   ...ports,
   database: ports.database ?? nodeDatabase(),
 });
