@@ -1,5 +1,15 @@
+import { Platform } from 'react-native';
+
 import { node } from './outsideJest';
 import { phone } from './phone';
+
+// Expo's fetch on Android waits for ever for the body of a request that was cancelled after its answer had arrived.
+const handOver = (response, signal) => {
+  phone.events.emit('fetch:arrived', response.url);
+  if (Platform.OS === 'android' && signal?.aborted) response.json = () => new Promise(() => {});
+
+  return response;
+};
 
 const phoneFetch = async (url, options) => {
   if (phone.network === 'NONE') throw new Error('fetch failed: The Internet connection appears to be offline.');
@@ -10,7 +20,7 @@ const phoneFetch = async (url, options) => {
 
   phone.events.on('onNetworkStateChanged', cut);
   try {
-    return await node.fetch(String(url), { ...options, signal });
+    return handOver(await node.fetch(String(url), { ...options, signal }), options?.signal);
   } finally {
     phone.events.off('onNetworkStateChanged', cut);
   }

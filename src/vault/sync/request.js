@@ -49,6 +49,8 @@ const request = async (vault, method, path, { body, poll, timeout = TIMEOUT_MS, 
   const { answer, ok, status } = await abortable(vault, timeout, async (controller) => {
     if (poll) vault.poll = controller;
     const response = await fetch(url, { ...sent, method, signal: controller.signal });
+    // On Android, the body of an answer that crossed with its cancellation never arrives, and never fails either.
+    if (controller.signal.aborted) return {};
 
     return {
       answer: response.headers.get(HEADER.version) && (await response.json()),
