@@ -9,7 +9,7 @@ jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => {
 
   const { phone } = require('../phone');
 
-  const fromColumn = (value) => (Buffer.isBuffer(value) ? new Uint8Array(value) : value);
+  const fromColumn = (value) => (Buffer.isBuffer(value) ? new Uint8Array(value).buffer : value);
   // iOS binds every number as a double.
   const toParameter = (value) => (Platform.OS === 'android' && Number.isInteger(value) ? BigInt(value) : value);
 
