@@ -58,6 +58,8 @@ const planReminders = ({ items, now, payments, zone }) => {
   while (waiting.size && reminders.length < MAX_REMINDERS) {
     const soonest = [...waiting].reduce((best, series) => (series.day < best.day ? series : best));
     const at = fromZonedTime(`${soonest.day}T${REMIND_AT}`, zone).getTime();
+    // No time in a zone that Intl does not know is ever after `now`, and a payment's dates never run out.
+    if (Number.isNaN(at)) throw new RangeError('Unknown time zone');
     if (at > now) reminders.push({ ...soonest.describe(), at });
 
     const next = soonest.next();

@@ -63,3 +63,10 @@ test('the lock screen names neither a medicine nor a secret date', () => {
     'A medical date is coming up',
   ]);
 });
+
+test('a zone that the system names and Intl does not know is an error', () => {
+  const input = { items: [item('identity', 'Passport')], now: '2027-03-01T00:00Z', zone: 'Etc/Unknown' };
+
+  expect(() => plan(input)).toThrow('Unknown time zone');
+  expect(() => plan({ ...input, payments: [payment('a', { nextDue: '2027-03-13' })] })).toThrow('Unknown time zone');
+});
