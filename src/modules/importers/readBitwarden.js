@@ -38,7 +38,7 @@ const customField = ({ name, type, value }) => {
   const label = textOf(name).trim() || labels.other;
   const { kind, secret } = fieldNamed(label);
 
-  return { kind, label, secret: secret || type === HIDDEN, value: textOf(value) };
+  return { kind, label, secret: secret || Number(type) === HIDDEN, value: textOf(value) };
 };
 
 const readBitwarden = async ({ collections, folders, items }, onProgress) => {
@@ -66,7 +66,7 @@ const readBitwarden = async ({ collections, folders, items }, onProgress) => {
       ...listOf(item.fields).map(customField),
       { ...fieldNamed('folder'), value: inFolders.join(', ') },
     ].filter(({ value }) => value);
-    const notes = { secret: Boolean(item.reprompt), value: textOf(item.notes) };
+    const notes = { secret: Number(item.reprompt) > 0, value: textOf(item.notes) };
 
     return foundItem({
       fields,

@@ -117,3 +117,13 @@ test('Bitwarden JSON: cards, identities, nulls, and a type from the future', asy
   expect(result.leftOut).toEqual(['earlier passwords']);
   expect(result.skipped).toEqual([{ reason: 'It is incomplete or damaged.', row: 5 }]);
 });
+
+test('Bitwarden JSON from a script that quotes its numbers masks the same values', async () => {
+  const item = { fields: [{ name: 'Email', type: '1', value: 'a@example.com' }], notes: 'Quiet', type: '2' };
+  const items = ['0', '1'].map((reprompt) => ({ ...item, name: `Note ${reprompt}`, reprompt }));
+
+  expect((await read(JSON.stringify({ items }))).items).toEqual([
+    { title: 'Note 0', 'Email*': 'a@example.com', notes: 'Quiet' },
+    { title: 'Note 1', 'Email*': 'a@example.com', 'Notes*': 'Quiet' },
+  ]);
+});
