@@ -1,7 +1,7 @@
 import { shop } from 'expo-iap';
 import { Platform } from 'react-native';
 
-import { storeBilling } from '../billing';
+import { createTestBilling, storeBilling } from '../billing';
 
 const store = Platform.OS === 'ios' ? 'apple' : 'google';
 
@@ -55,4 +55,14 @@ test.each([
 
   await expect(storeBilling.purchase('premium_yearly')).rejects.toMatchObject({ reason });
   expect(await storeBilling.entitlement()).toBeNull();
+});
+
+test('only a development build has the test store', () => {
+  expect(createTestBilling({})).toMatchObject({ store: 'test' });
+
+  const release = jest.replaceProperty(process.env, 'NODE_ENV', 'production');
+  const billing = createTestBilling({});
+  release.restore();
+
+  expect(billing).toBeNull();
 });
