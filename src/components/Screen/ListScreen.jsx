@@ -13,23 +13,11 @@ const renderSectionHeader = ({ section }) => (section.title ? <Section title={se
 
 const renderSectionFooter = () => <View style={style.sectionEnd} />;
 
-const ListScreen = ({
-  actions,
-  after,
-  back,
-  children,
-  empty,
-  footer,
-  headerTitle,
-  subtitle,
-  title,
-  onBack,
-  ...others
-}) => {
+const ListScreen = ({ actions, after, children, empty, footer, headerTitle, subtitle, title, onBack, ...others }) => {
   const List = others.sections ? SectionList : FlatList;
 
   return (
-    <Frame {...{ actions, back, footer, headerTitle, subtitle, title, onBack }}>
+    <Frame {...{ actions, footer, headerTitle, subtitle, title, onBack }}>
       {(heading, contentStyle) => (
         <List
           contentContainerStyle={contentStyle}
@@ -58,7 +46,6 @@ const ListScreen = ({
 ListScreen.propTypes = {
   actions: PropTypes.array,
   after: PropTypes.node,
-  back: PropTypes.bool,
   children: PropTypes.node,
   empty: PropTypes.node,
   footer: PropTypes.node,

@@ -7,7 +7,7 @@ import { Scroller } from '../Scroller';
 import { View } from '../View';
 import { Frame } from './components/Frame';
 
-const Screen = ({ children, scroll = true, scrollRef, ...others }) => {
+const Screen = ({ children, scroll = true, ...others }) => {
   const { wide } = useTheme();
   // On a wide screen the main button follows the content, or it would be far from a short form.
   const hugging = wide && Boolean(others.footer);
@@ -19,7 +19,6 @@ const Screen = ({ children, scroll = true, scrollRef, ...others }) => {
           <Scroller
             contentContainerStyle={[contentContainerStyle, style.spaced]}
             inset={inset}
-            scrollRef={scrollRef}
             style={[style.scroll, hugging && style.hugging]}
           >
             {heading}
@@ -36,6 +35,6 @@ const Screen = ({ children, scroll = true, scrollRef, ...others }) => {
   );
 };
 
-Screen.propTypes = { children: PropTypes.node, scroll: PropTypes.bool, scrollRef: PropTypes.object };
+Screen.propTypes = { children: PropTypes.node, scroll: PropTypes.bool };
 
 export { Screen };

@@ -8,9 +8,8 @@ const frameOf = (view) =>
   new Promise((resolve) => view.measureInWindow((x, y, width, height) => resolve({ bottom: y + height, top: y })));
 
 // A scroll view that lets a form row bring itself into sight. `inset` is how much of its top lies under a header.
-const Scroller = ({ children, inset = 0, scrollRef, ...others }) => {
-  const ownRef = useRef();
-  const ref = scrollRef ?? ownRef;
+const Scroller = ({ children, inset = 0, ...others }) => {
+  const ref = useRef();
   const followed = useRef();
   const offset = useRef(0);
   const revealing = useRef(false);
@@ -45,7 +44,7 @@ const Scroller = ({ children, inset = 0, scrollRef, ...others }) => {
     };
 
     return { follow, reveal };
-  }, [inset, ref]);
+  }, [inset]);
 
   const handleLayout = () => followed.current && rows.reveal(followed.current, { typing: true });
 
@@ -68,6 +67,6 @@ const Scroller = ({ children, inset = 0, scrollRef, ...others }) => {
   );
 };
 
-Scroller.propTypes = { children: PropTypes.node, inset: PropTypes.number, scrollRef: PropTypes.object };
+Scroller.propTypes = { children: PropTypes.node, inset: PropTypes.number };
 
 export { Scroller, SightContext };

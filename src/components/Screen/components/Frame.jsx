@@ -13,7 +13,7 @@ import { View } from '../../View';
 import { style } from '../Screen.style';
 
 // What Screen and ListScreen share. `children` is called with the heading, the content's style and its top inset.
-const Frame = ({ actions, back, children, footer, headerTitle, subtitle, title, onBack }) => {
+const Frame = ({ actions, children, footer, headerTitle, subtitle, title, onBack }) => {
   useTheme();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
@@ -21,7 +21,7 @@ const Frame = ({ actions, back, children, footer, headerTitle, subtitle, title, 
 
   const state = route && navigation.getState();
   const isTab = state?.type === 'tab';
-  const hasBack = back ?? Boolean(onBack || (state && !isTab && state.routes[0].key !== route.key));
+  const hasBack = onBack || (state && !isTab && state.routes[0].key !== route.key);
   const bottom = { paddingBottom: (isTab ? 0 : insets.bottom) + StyleSheet.value('$spaceM') };
   const top = { paddingTop: insets.top + StyleSheet.value('$headerHeight + $spaceXS') };
 
@@ -54,7 +54,6 @@ const Frame = ({ actions, back, children, footer, headerTitle, subtitle, title, 
 
 Frame.propTypes = {
   actions: PropTypes.array,
-  back: PropTypes.bool,
   children: PropTypes.func.isRequired,
   footer: PropTypes.node,
   headerTitle: PropTypes.node,
