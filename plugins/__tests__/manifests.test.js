@@ -88,3 +88,10 @@ test('iOS has no entitlements, keeps HTTPS on, and says why it asks for each per
     NSPhotoLibraryUsageDescription: expect.stringContaining('photos that you choose'),
   });
 });
+
+test('iOS starts through a scene, without which a build from Xcode 27 is stopped at launch', () => {
+  const [scene] = ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const delegate = readFileSync(inRoot('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'), 'utf8');
+
+  expect(delegate).toContain(`@objc(${scene.UISceneDelegateClassName})`);
+});
