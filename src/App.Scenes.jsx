@@ -9,10 +9,10 @@ const SCENES = Object.fromEntries(ROUTES.map(({ load, name }) => [name, (props) 
 
 const screenLayout = ({ children }) => <Inert>{children}</Inert>;
 
-// Uses the wait for the database: Home's code loads, and the first date, which is slow to format, is paid for. If the
-// load fails, Home tries again and shows the error.
+// Uses the wait for the database: the code of the screens that are read in a hurry loads, and the first date, which is
+// slow to format, is paid for. If a load fails, its screen tries again and shows the error.
 const warmUp = () =>
-  loadScreen(ROUTES.find(({ name }) => name === 'home').load).then(
+  Promise.all(ROUTES.filter(({ urgent }) => urgent).map(({ load }) => loadScreen(load))).then(
     () => formatDay(today()),
     () => {},
   );

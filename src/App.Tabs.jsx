@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import React from 'react';
+import PropTypes from 'prop-types';
+import React, { memo } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import StyleSheet from 'react-native-extended-stylesheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,13 +15,22 @@ const Tab = createBottomTabNavigator();
 
 const TABS = ROUTES.filter(({ kind }) => kind === 'tab');
 
-const optionsOf = ({ glyph, label }) => ({
-  tabBarAccessibilityLabel: label,
-  tabBarIcon: ({ focused }) => (
+// The bar is drawn again by every tap that covers or uncovers it.
+const TabIcon = memo(function TabIcon({ focused, glyph }) {
+  useTheme();
+
+  return (
     <View style={[style.tabIcon, focused && style.tabIconOn]}>
       <Icon glyph={glyph} muted onAccent={focused} />
     </View>
-  ),
+  );
+});
+
+TabIcon.propTypes = { focused: PropTypes.bool, glyph: PropTypes.string.isRequired };
+
+const optionsOf = ({ glyph, label }) => ({
+  tabBarAccessibilityLabel: label,
+  tabBarIcon: ({ focused }) => <TabIcon focused={focused} glyph={glyph} />,
   title: label,
 });
 

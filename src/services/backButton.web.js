@@ -9,7 +9,8 @@ const watchBackButton = (navigation) => {
     hold();
   };
 
-  const stop = navigation.addListener('state', hold);
+  // Not within the tap, to which a first history entry would add a fifth.
+  const stop = navigation.addListener('state', () => setTimeout(hold));
   window.addEventListener('popstate', handleBack);
 
   return () => {

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import React from 'react';
+import React, { memo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { afterChanges, withChange } from '../../modules/attachments/draft';
@@ -8,7 +8,7 @@ import { selectAttachments, unstageAll } from '../../store/files';
 import { FileList } from '../FileList';
 import { useAttempt, useConfirm } from '../hooks';
 
-const AttachmentsField = ({ item, value, onChange }) => {
+const AttachmentsField = memo(function AttachmentsField({ item, value, onChange }) {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const saved = useSelector((state) => selectAttachments(state, item));
@@ -24,7 +24,7 @@ const AttachmentsField = ({ item, value, onChange }) => {
   };
 
   return <FileList files={afterChanges(saved, value)} onChange={handleChange} />;
-};
+});
 
 AttachmentsField.propTypes = {
   item: PropTypes.string.isRequired,

@@ -32,13 +32,11 @@ const Loaded = ({ load, ...others }) => {
 Loaded.propTypes = { load: PropTypes.func.isRequired };
 
 const Scene = (props) => (
-  <Provider store={useUnhurriedStore(props.navigation)}>
+  <Provider store={useUnhurriedStore(props)}>
     <ErrorBoundary>
       <Loaded {...props} />
     </ErrorBoundary>
   </Provider>
 );
-
-Scene.propTypes = { navigation: PropTypes.object.isRequired };
 
 export { loadScreen, Scene };

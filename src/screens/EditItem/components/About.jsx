@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import React from 'react';
+import React, { memo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Button, Field, View } from '../../../components';
@@ -11,7 +11,7 @@ import { style } from '../EditItem.style';
 const FEW_NAMES = 6;
 
 // Offering the names in use keeps one person on one emergency card.
-const About = ({ value, onChange, ...others }) => {
+const About = memo(function About({ value, onChange, ...others }) {
   const subjects = useSelector(selectSubjects);
   const typed = fold(value);
   const names = subjects.filter((name) => name !== value && fold(name).startsWith(typed)).slice(0, FEW_NAMES);
@@ -37,7 +37,7 @@ const About = ({ value, onChange, ...others }) => {
       )}
     </View>
   );
-};
+});
 
 About.propTypes = { value: PropTypes.string.isRequired, onChange: PropTypes.func.isRequired };
 

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import React from 'react';
+import React, { memo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Banner, Select } from '../../../components';
@@ -10,7 +10,7 @@ import { selectAccount, selectCategory, selectHousehold, selectRecord } from '..
 import { selectEditableCategories } from '../../../store/items';
 
 // Who will see the item. A new one also chooses its category here; a saved one is wherever it has been moved to.
-const Audience = ({ category: chosen, id, onChange }) => {
+const Audience = memo(function Audience({ category: chosen, id, onChange }) {
   const { member } = useSelector(selectAccount);
   const household = useSelector(selectHousehold);
   const editable = useSelector(selectEditableCategories);
@@ -35,7 +35,7 @@ const Audience = ({ category: chosen, id, onChange }) => {
       onChange={onChange}
     />
   );
-};
+});
 
 Audience.propTypes = { category: PropTypes.string, id: PropTypes.string.isRequired, onChange: PropTypes.func };
 

@@ -7,17 +7,14 @@ import { itemProblems } from '../../../modules/items';
 import { TEXT } from '../../../modules/strings';
 import { vault } from '../../../store';
 
-// Problems show from the first try at saving, and go as they are put right.
 const useSave = ({ close, data, dirty, draft: { base, category, files, id, isNew }, edited }, onProblem) => {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const leave = useLeaveScreen();
   const toast = useToast();
-  const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState();
 
   const [save, saving] = useBusy(async () => {
-    setTried(true);
     setFailure(undefined);
     const places = Object.keys(itemProblems(data));
     if (places.length) return onProblem(places.includes('title') ? 'title' : places[0]);
@@ -43,10 +40,7 @@ const useSave = ({ close, data, dirty, draft: { base, category, files, id, isNew
     onDiscard: () => attempt(() => Promise.all([close(), discardAttachments(files)])),
   });
 
-  const problems = tried ? itemProblems(data) : {};
-  const [first] = Object.values(problems);
-
-  return { failure: failure ?? problems.item ?? (first && TEXT.vault.form.fix), problems, save };
+  return { failure, save };
 };
 
 export { useSave };
