@@ -177,6 +177,25 @@ test('an item whose move is refused stays in view, and what was typed after the 
   expect(adult.getRecord(id)).toMatchObject({ category: home, data: admin.getRecord(id).data });
 });
 
+test('two versions of an item that has gone out of sight are both "Not synced", and both arrive later', async () => {
+  const admin = await createAdmin(await startServer());
+  const adult = await addMember(admin, 'adult');
+  const id = await addItem(admin, 'Safe');
+  await syncAll(admin, adult);
+  const opened = adult.getRecord(id).data;
+
+  await editItem(adult, id, { title: 'Typo' });
+  await editItem(adult, id, { title: 'Saved first' });
+  await admin.setAccess({ access: { [categoryId(admin)]: { adult: 'none' } } });
+  await adult.syncNow();
+  await editItem(adult, id, { title: 'From an older draft' }, opened);
+  expect(adult.getState().sync.refused.map(({ data }) => data.title)).toEqual(['Saved first', 'From an older draft']);
+
+  await admin.setAccess({ access: { [categoryId(admin)]: { adult: 'edit' } } });
+  await syncAll(adult, admin);
+  expect(titlesOf(admin)).toEqual(['From an older draft (copy)', 'Saved first']);
+});
+
 test('emptying the Trash spares what someone restored while the question was open', async () => {
   const { first, second } = await twoDevices();
   const id = await addItem(first, 'Valve');

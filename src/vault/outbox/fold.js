@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
 import { runStep } from './runStep.js';
-import { replacement, rootOf } from './steps.js';
+import { carriesContent, contentOf, replacement, rootOf } from './steps.js';
 import { mayWrite } from '../../../protocol/records.js';
 import { canSee } from '../../../protocol/roster.js';
 
@@ -58,7 +58,7 @@ const inSight = (copy, sendable, { head, member, syncing }) => {
  */
 const fold = (root, queue, held, rules) => {
   const result = { blocked: new Map(), copies: {}, notices: [], ready: [], spawned: [], steps: [] };
-  const context = { ...rules, diverted: new Map() };
+  const context = { ...rules, diverted: new Map(), typed: new Map() };
   const [shown, sendable] = [new Map(held), new Map(held)];
   const heldUp = new Map();
 
@@ -107,6 +107,7 @@ const fold = (root, queue, held, rules) => {
       result.ready.push(step);
     }
     outcome.writes?.forEach((copy) => shown.set(copy.id, copy));
+    if (carriesContent(step)) context.typed.set(step.id, contentOf(step).data);
     result.steps.push(step);
   };
   queue.forEach(take);

@@ -122,12 +122,18 @@ const onRecord = (family, step, context) => {
   return obstacle(current) ? { blocked: obstacle(current) } : ON_RECORD[step.type](current, step, family, context);
 };
 
+const ignoresEarlierEdit = ({ base, data, id, kind, type }, { typed }) =>
+  type === 'edit' && COPIED.has(kind) && typed.has(id) && ![base, data].some((one) => dequal(one, typed.get(id)));
+
 const runStep = (family, step, context) => {
   const outcome = ({ create, restore, tick }[step.type] ?? onRecord)(family, step, context);
   const outOfReach = !context.behind && (outcome.blocked === 'access' || outcome.blocked === 'elsewhere');
 
   // What the member wrote, and can now neither see nor put back, is shown as "Not synced".
   if (outOfReach && step.own && !step.carried && !outcome.writes) return { steps: [{ ...step, carried: true }] };
+
+  // "Not synced" shows one version of each record, so a second needs a record of its own.
+  if (outOfReach && ignoresEarlierEdit(step, context)) return conflictCopy(step, { state: 'live' }, context);
 
   // A pin, a tick or a delete for a record that has gone out of sight has nothing left to say.
   return outOfReach && step.type !== 'restore' && !carriesContent(step) ? {} : outcome;
