@@ -79,6 +79,21 @@ test('a move made offline does not bring back out what someone has hidden since'
   await expectHidden(scene);
 });
 
+test('a move waits with what was added after it while its author is shut out', async () => {
+  const scene = await openItem();
+  const { admin, hide, id } = scene;
+  const adult = await addMember(admin, 'adult');
+
+  await hide(adult);
+  await addSecrets(adult, id);
+  await admin.setAccess({ access: { [categoryId(admin)]: { adult: 'none' } } });
+  await adult.syncNow();
+  await admin.setAccess({ access: { [categoryId(admin)]: { adult: 'edit' } } });
+  await adult.syncNow();
+
+  await expectHidden(scene);
+});
+
 test('a file stays out of the old category if the server lost the move, and its author the new category', async () => {
   const { admin, hide, id, server, teen } = await openItem();
   const adult = await addMember(admin, 'adult');

@@ -58,7 +58,7 @@ const inSight = (copy, sendable, { head, member, syncing }) => {
  */
 const fold = (root, queue, held, rules) => {
   const result = { blocked: new Map(), copies: {}, notices: [], ready: [], spawned: [], steps: [] };
-  const context = { ...rules, diverted: new Map(), typed: new Map() };
+  const context = { ...rules, diverted: new Map(), queue, typed: new Map() };
   const [shown, sendable] = [new Map(held), new Map(held)];
   const heldUp = new Map();
 

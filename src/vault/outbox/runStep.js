@@ -125,6 +125,13 @@ const onRecord = (family, step, context) => {
 const ignoresEarlierEdit = ({ base, data, id, kind, type }, { typed }) =>
   type === 'edit' && COPIED.has(kind) && typed.has(id) && ![base, data].some((one) => dequal(one, typed.get(id)));
 
+// A pin, a tick or a delete for a record that has gone out of sight has nothing left to say. A move still says where
+// whatever was typed after it belongs.
+const stillMatters = (step, { queue }) =>
+  step.type === 'restore' ||
+  carriesContent(step) ||
+  (step.type === 'move' && queue.some((later) => later.n > step.n && carriesContent(later)));
+
 const runStep = (family, step, context) => {
   const outcome = ({ create, restore, tick }[step.type] ?? onRecord)(family, step, context);
   const outOfReach = !context.behind && (outcome.blocked === 'access' || outcome.blocked === 'elsewhere');
@@ -135,8 +142,7 @@ const runStep = (family, step, context) => {
   // "Not synced" shows one version of each record, so a second needs a record of its own.
   if (outOfReach && ignoresEarlierEdit(step, context)) return conflictCopy(step, { state: 'live' }, context);
 
-  // A pin, a tick or a delete for a record that has gone out of sight has nothing left to say.
-  return outOfReach && step.type !== 'restore' && !carriesContent(step) ? {} : outcome;
+  return outOfReach && !stillMatters(step, context) ? {} : outcome;
 };
 
 export { runStep };

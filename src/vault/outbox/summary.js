@@ -12,7 +12,8 @@ const summariseOutbox = (vault) => {
   vault.folds.forEach(({ blocked, ready }) => {
     waiting += ready.length;
     blocked.forEach((reason, step) => {
-      if ((step.type === 'restore' && !step.carried) || step.restored) return;
+      if (step.type === 'restore' && !step.carried) return;
+      if (step.type === 'move' && (step.restored || !copyOf(vault, step.id))) return;
       if (PASSING.has(reason)) return void (waiting += 1);
 
       const { id, kind } = step;
