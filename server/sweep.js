@@ -23,6 +23,9 @@ const sweep = async (context) => {
     .where('signedInAt', '<=', now - DAY_MS)
     .execute();
 
+  // What was deleted lingers in the write-ahead log.
+  await context.database.emptyLog();
+
   const litter = await db.selectFrom('litter').select('name').where('dueAt', '<=', now).limit(1000).execute();
   await removeLitter(
     context,

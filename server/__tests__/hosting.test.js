@@ -1,10 +1,12 @@
 import { SMTPServer } from 'smtp-server';
 
 import { once } from 'node:events';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { text } from 'node:stream/consumers';
 
+import { withContext } from '../openContext.js';
 import { readSettings } from '../settings.js';
+import { sweep } from '../sweep.js';
 import { createFamily, draftFamily } from '../testing/family.js';
 import { createPerson, times } from '../testing/people.js';
 import { inLab } from '../testing/serverProcess.js';
@@ -115,6 +117,24 @@ test('on SIGTERM a waiting pull and an upload under way are answered, and the pr
     for (let turn = 0; turn < 1000 && !readdirSync(lab.path('data/blobs')).length; turn += 1) await admin.pull();
 
     expect(await Promise.all([server.stop(), poll, upload])).toMatchObject([0, { status: 200 }, { status: 200 }]);
+  }));
+
+test('after a sweep, no file of a running server holds a deleted account or its records', () =>
+  inLab(async (lab) => {
+    const family = await createFamily(await lab.serve());
+    const { admin } = family;
+    const item = family.create();
+    const traces = () =>
+      [admin.email, item.envelope.body].filter((trace) =>
+        ['', '-wal'].some((ending) => readFileSync(lab.path(`data/server.sqlite${ending}`)).includes(trace)),
+      );
+
+    await admin.write(item);
+    await admin.must('DELETE /account', { marker: family.marker(admin) });
+    expect(traces()).toHaveLength(2);
+
+    await withContext(readSettings({ DATA_DIR: lab.path('data') }), sweep);
+    expect(traces()).toEqual([]);
   }));
 
 test('the command says what is wrong, without quoting a password', () =>

@@ -36,6 +36,8 @@ const openPostgres = async (connectionString) => {
 
   return {
     db,
+    // PostgreSQL looks after its own log.
+    emptyLog: async () => {},
     schema,
     transact: (job) => db.transaction().execute(job),
     announce: (transaction, household) => sql`select pg_notify(${channel}, ${household})`.execute(transaction),
