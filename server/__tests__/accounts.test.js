@@ -117,11 +117,13 @@ onEachDatabase((open) => {
     ]);
 
     await (await family.add('adult')).must(`DELETE /devices/${lost.device.id}`);
-    const poll = lost.pull({ since: (await lost.pullAll()).cursor, wait: 25 });
+    const { cursor: since } = await lost.pullAll();
+    const polls = [admin.pull({ since, wait: 20 }), lost.pull({ since, wait: 25 })];
     await admin.pull();
     await admin.must(`DELETE /devices/${lost.device.id}`);
+    expect((await Promise.race(polls)).reason).toBe('signed-out');
     await admin.write(family.create());
-    expect((await poll).reason).toBe('signed-out');
+    expect((await polls[0]).records).toHaveLength(1);
 
     await admin.must('POST /auth/out');
     expect((await admin.pull()).reason).toBe('signed-out');

@@ -1,3 +1,4 @@
+import { householdsOf } from './account.js';
 import { prepared } from '../database/prepared.js';
 import { insist } from '../Refusal.js';
 import { fingerprint, randomHex } from '../secrets.js';
@@ -49,8 +50,14 @@ const listDevices = async ({ db }, { member, session }) => {
   return { devices: [...latest.values()].sort((a, b) => b.lastSeenAt - a.lastSeenAt) };
 };
 
-const signOutDevice = async ({ db }, { id, member }) => {
+// The device's waiting pull is woken, so that it learns of this at once.
+const signOutDevice = async ({ database, db, wakeups }, { id, member }) => {
   await db.deleteFrom('sessions').where('member', '=', member).where('device', '=', id).execute();
+
+  for (const household of await householdsOf(db, member)) {
+    wakeups.wake(household);
+    await database.announce(db, household);
+  }
 };
 
 export { authenticate, listDevices, signOut, signOutDevice, startSession, startSuccessor };
