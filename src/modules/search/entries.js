@@ -1,4 +1,5 @@
 import { fold } from './fold.js';
+import { utilityOf } from '../items/shutoffs.js';
 import { templateOf } from '../items/templates/index.js';
 import { titleOf } from '../items/titles.js';
 import { memoByIdentity } from '../memoByIdentity.js';
@@ -6,10 +7,12 @@ import { mapInSlices } from '../slices.js';
 
 const templateWords = memoByIdentity(({ name, words }) => fold(` ${name} ${words}`));
 
-// "Stopcock" belongs to a shutoff that mentions water, or that does not say what it shuts off.
-const relatedWords = ({ assumesRelated, related }, text) => {
+// "Stopcock" belongs to a shutoff that is for water. If that is not known, it belongs to one that mentions water, or
+// that mentions no utility at all.
+const relatedWords = ({ assumesRelated, related }, data, text) => {
   const topics = Object.keys(related);
-  const mentioned = topics.filter((topic) => text.includes(topic));
+  const subject = (assumesRelated && utilityOf(data)?.toLowerCase()) || text;
+  const mentioned = topics.filter((topic) => subject.includes(topic));
 
   return (mentioned.length || !assumesRelated ? mentioned : topics).map((topic) => ` ${related[topic]}`).join('');
 };
@@ -28,7 +31,7 @@ const entryOf = memoByIdentity((record) => {
   const title = ` ${fold(titleOf(record))}`;
   const body = fold(text);
   const words = template.related
-    ? templateWords(template) + relatedWords(template, title + body)
+    ? templateWords(template) + relatedWords(template, record.data, title + body)
     : templateWords(template);
 
   return { body, record, title, words };

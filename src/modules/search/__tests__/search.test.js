@@ -44,6 +44,14 @@ test.each([
   expect(reason(query)).toBe(why);
 });
 
+test('"burst pipe" finds the shutoffs that may stop water, and no other', () => {
+  const records = ['Breaker box', 'Water heater breaker', 'Cellar lever', 'Water'].map((title) =>
+    item('shutoff', title),
+  );
+
+  expect(find('burst pipe', records)).toEqual(['Cellar lever', 'Water']);
+});
+
 test('"doctor" finds a pediatrician, and no other contact', () => {
   const records = [item('contact', 'Pediatrician'), item('contact', 'Plumber')];
 
