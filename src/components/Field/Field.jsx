@@ -4,19 +4,9 @@ import React, { useId, useState } from 'react';
 import { FieldRow } from '../FieldRow';
 import { Input } from '../Input';
 
-const Field = ({ error, hint, label, right, onBlur, onFocus, ...others }) => {
+const Field = ({ error, hint, label, right, ...others }) => {
   const noteId = useId();
   const [focused, setFocused] = useState(false);
-
-  const handleFocus = (event) => {
-    setFocused(true);
-    onFocus?.(event);
-  };
-
-  const handleBlur = (event) => {
-    setFocused(false);
-    onBlur?.(event);
-  };
 
   return (
     <FieldRow {...{ error, focused, hint, label, noteId, right }}>
@@ -25,8 +15,8 @@ const Field = ({ error, hint, label, right, onBlur, onFocus, ...others }) => {
         aria-invalid={Boolean(error)}
         label={label}
         {...others}
-        onBlur={handleBlur}
-        onFocus={handleFocus}
+        onBlur={() => setFocused(false)}
+        onFocus={() => setFocused(true)}
       />
     </FieldRow>
   );
@@ -37,8 +27,6 @@ Field.propTypes = {
   hint: PropTypes.node,
   label: PropTypes.string.isRequired,
   right: PropTypes.node,
-  onBlur: PropTypes.func,
-  onFocus: PropTypes.func,
 };
 
 export { Field };

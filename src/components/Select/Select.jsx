@@ -6,7 +6,7 @@ import { FieldRow } from '../FieldRow';
 import { useMenu } from '../hooks/useMenu';
 import { Picked } from '../Picked';
 
-const Select = ({ disabled, error, hint, label, options, value, onChange }) => {
+const Select = ({ error, hint, label, options, value, onChange }) => {
   const menu = useMenu();
 
   const handlePress = () =>
@@ -22,7 +22,6 @@ const Select = ({ disabled, error, hint, label, options, value, onChange }) => {
   return (
     <FieldRow {...{ error, hint, label }}>
       <Picked
-        disabled={disabled}
         glyph={GLYPH.expand}
         label={label}
         text={options.find((option) => option.value === value)?.text}
@@ -33,7 +32,6 @@ const Select = ({ disabled, error, hint, label, options, value, onChange }) => {
 };
 
 Select.propTypes = {
-  disabled: PropTypes.bool,
   error: PropTypes.node,
   hint: PropTypes.node,
   label: PropTypes.string.isRequired,

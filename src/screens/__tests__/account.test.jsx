@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import React from 'react';
 
 import App from '../../../App';
@@ -6,14 +6,13 @@ import { synced } from '../../../test/household';
 import { nodeRequire } from '../../../test/outsideJest';
 import { phone } from '../../../test/phone';
 import { renderApp } from '../../../test/renderApp';
+import { tap, typeIn } from '../../../test/taps';
 import { vault } from '../../store';
 
 const { addItem, createAdmin } = nodeRequire('../src/vault/testing/index.js');
 
 const NOTE = { title: 'Spare key' };
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const heading = (name) => screen.findByRole('heading', { name });
 const titles = () =>
   vault
@@ -22,25 +21,25 @@ const titles = () =>
     .sort();
 
 const enterCode = async (server, email) => {
-  await type('Email', email);
-  await type('Server address', server.url);
-  await press('Send code');
-  await type('Six-digit code', '123 456');
-  await press('Sign in');
+  await typeIn('Email', email);
+  await typeIn('Server address', server.url);
+  await tap('Send code');
+  await typeIn('Six-digit code', '123 456');
+  await tap('Sign in');
 };
 
 const createHousehold = async (name) => {
-  await press(/Create a household/);
-  await type('Household name', name);
-  await press('Continue');
+  await tap(/Create a household/);
+  await typeIn('Household name', name);
+  await tap('Continue');
   const words = (await screen.findAllByTestId('phrase-word')).map(({ props }) => props.children);
-  await press('I have written it down');
-  await press('Create household');
+  await tap('I have written it down');
+  await tap('Create household');
   expect(await screen.findAllByText(/^This is not word (3|11|19) /)).toHaveLength(3);
   expect(vault.getState().household).toBeNull();
 
-  for (const position of [3, 11, 19]) await type(`Word ${position}`, ` ${words[position - 1].toUpperCase()}`);
-  await press('Create household');
+  for (const position of [3, 11, 19]) await typeIn(`Word ${position}`, ` ${words[position - 1].toUpperCase()}`);
+  await tap('Create household');
   await heading(name);
 };
 
@@ -62,16 +61,16 @@ const restart = async (between) => {
 test('a new user names their own server, signs in and creates a household that syncs', async () => {
   const { server } = await renderApp({ fresh: true, online: true });
 
-  await press('Sign in with email');
-  await type('Email', 'alex@example');
-  await type('Server address', 'http://vault.example.com');
-  await press('Send code');
+  await tap('Sign in with email');
+  await typeIn('Email', 'alex@example');
+  await typeIn('Server address', 'http://vault.example.com');
+  await tap('Send code');
   expect(await screen.findByText(/needs HTTPS/)).toBeOnTheScreen();
   expect(screen.getByText(/^Enter an email address/)).toBeOnTheScreen();
 
   await enterCode(server, 'Alex@Example.com ');
-  await type('Your name', 'Alex');
-  await press('Continue');
+  await typeIn('Your name', 'Alex');
+  await tap('Continue');
   await createHousehold('Maple');
 
   expect(screen.getAllByText('0 items')).toHaveLength(7);
@@ -83,17 +82,17 @@ test('a new user names their own server, signs in and creates a household that s
 
 test('a vault can start with no account, even after a sign-in that was left half way', async () => {
   const { server } = await renderApp({ fresh: true, online: true });
-  await press('Sign in with email');
+  await tap('Sign in with email');
   await enterCode(server, 'alex@example.com');
   await heading('What is your name?');
-  await press('Back');
-  await press('Stop');
+  await tap('Back');
+  await tap('Stop');
 
-  await press('Use on this device only');
-  await press('Continue');
+  await tap('Use on this device only');
+  await tap('Continue');
   expect(await screen.findByText(/^Enter a name/)).toBeOnTheScreen();
-  await type('Your name', 'Alex');
-  await press('Continue');
+  await typeIn('Your name', 'Alex');
+  await tap('Continue');
   await createHousehold('Maple');
 
   expect(vault.getState()).toMatchObject({ account: { email: null }, sync: { enabled: false } });
@@ -103,12 +102,12 @@ test('someone who lost their phrase starts again as a new person', async () => {
   const { server } = await renderApp({ fresh: true, online: true });
   await otherDevice(server);
 
-  await press('Sign in with email');
+  await tap('Sign in with email');
   await enterCode(server, 'alex@example.com');
-  await press('I lost my phrase');
-  await press('Start again');
-  await type('Your name', 'Alex again');
-  await press('Continue');
+  await tap('I lost my phrase');
+  await tap('Start again');
+  await typeIn('Your name', 'Alex again');
+  await tap('Continue');
 
   await heading('Hello, Alex again');
   expect(vault.getState()).toMatchObject({ account: { signedIn: true }, household: null });
@@ -120,7 +119,7 @@ test('a 401 leads to Sign in, with a way back into the vault, and a 403 to the P
   server.fault({ status: 401 });
   await heading('Sign in');
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('alex@example.com');
-  await press('Back to my vault');
+  await tap('Back to my vault');
   await heading('Maple Street');
 
   server.fault();
@@ -143,14 +142,14 @@ test('signing in to an email that has a household can bring this device’s item
   });
   const phrase = await otherDevice(server);
 
-  await press('Settings');
-  await press(/^On this device only$/);
+  await tap('Settings');
+  await tap(/^On this device only$/);
   await enterCode(server, 'alex@example.com');
   await heading('This email already has a household');
   expect(titles()).toEqual(['Spare key']);
 
-  await type('Recovery phrase', phrase.join(' '));
-  await press('Switch to that household');
+  await typeIn('Recovery phrase', phrase.join(' '));
+  await tap('Switch to that household');
   await heading('Oak Lane');
   await waitFor(() => expect(titles()).toEqual(['Boiler', 'Spare key']));
 });
@@ -160,7 +159,7 @@ test('V11: a failed first read shows an error, and a retry finds everything', as
 
   await restart(() => (phone.failingReads = 1));
   await heading('Your vault did not open');
-  await press('Try again');
+  await tap('Try again');
 
   await heading('Maple Street');
   expect(titles()).toEqual(['Spare key']);

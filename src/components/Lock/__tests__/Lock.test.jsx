@@ -4,14 +4,13 @@ import { Platform } from 'react-native';
 
 import { phone, setAppState } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
+import { tap, typeIn } from '../../../../test/taps';
 import { App } from '../../../App';
 import { keystore } from '../../../services/keystore';
 import { vault } from '../../../store';
 
 const ITEM = { pinned: true, template: 'wifi', title: 'Attic Wi-Fi', values: { password: 'wolfsbane-42' } };
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const heading = (name) => screen.findByRole('heading', { name });
 
 const stayAway = async (minutes) => {
@@ -33,9 +32,9 @@ test('V7: a phone with a screen lock starts locked, and locks again over an open
   expect(screen.queryByText(/Attic|Maple/)).toBeNull();
 
   phone.biometrics = 'accepts';
-  await press('Unlock');
-  await press(/^Attic Wi-Fi/);
-  await press('More');
+  await tap('Unlock');
+  await tap(/^Attic Wi-Fi/);
+  await tap('More');
   await screen.findByText('Duplicate');
 
   phone.biometrics = 'refuses';
@@ -48,7 +47,7 @@ test('V7: a phone with a screen lock starts locked, and locks again over an open
   expect(screen.getByText('Duplicate', { includeHiddenElements: true })).not.toBeVisible();
 
   phone.biometrics = 'accepts';
-  await press('Unlock');
+  await tap('Unlock');
   expect(await screen.findByText('Duplicate')).toBeVisible();
 });
 
@@ -56,8 +55,8 @@ test('V8: the app is covered while it is away, and a shown secret is masked on r
   await renderApp({ items: [ITEM] });
   expect(Platform.OS === 'ios' ? phone.switcherProtected : phone.screenProtected).toBe(true);
 
-  await press(/^Attic Wi-Fi/);
-  await press('Show Password');
+  await tap(/^Attic Wi-Fi/);
+  await tap('Show Password');
   await screen.findByText('wolfsbane-42');
   await stayAway(0);
 
@@ -83,19 +82,19 @@ test('a window that the system rebuilt while the app was away is uncovered, and 
 test('showing the phrase and turning the lock off each need a fresh unlock', async () => {
   phone.biometrics = 'accepts';
   await renderApp();
-  await press('Settings');
+  await tap('Settings');
   fireEvent.press(await screen.findByRole('radio', { name: '1 min' }));
   await screen.findByRole('radio', { checked: true, name: '1 min' });
 
   phone.biometrics = 'refuses';
   await fireEvent.press(screen.getByRole('switch', { name: 'App lock' }));
   expect(screen.getByRole('switch', { name: 'App lock' })).toBeChecked();
-  await press(/^Recovery phrase/);
-  await press('Show phrase');
+  await tap(/^Recovery phrase/);
+  await tap('Show phrase');
   expect(screen.queryByTestId('phrase-word')).toBeNull();
 
   phone.biometrics = 'accepts';
-  await press('Show phrase');
+  await tap('Show phrase');
   expect(await screen.findAllByTestId('phrase-word')).toHaveLength(24);
 
   phone.biometrics = 'refuses';
@@ -106,24 +105,24 @@ test('showing the phrase and turning the lock off each need a fresh unlock', asy
 
 test('with no screen lock a PIN is offered, only this vault’s phrase stands in for it, and signing out forgets it', async () => {
   await renderApp();
-  await press('Set a PIN');
-  await type('New PIN', '4071');
-  await type('Repeat the PIN', '4017');
-  await press('Save PIN');
+  await tap('Set a PIN');
+  await typeIn('New PIN', '4071');
+  await typeIn('Repeat the PIN', '4017');
+  await tap('Save PIN');
   await screen.findByText('The two PINs are not the same.');
-  await type('Repeat the PIN', '4071');
-  await press('Save PIN');
+  await typeIn('Repeat the PIN', '4071');
+  await tap('Save PIN');
   await screen.findByText('PIN set');
 
   await stayAway(5);
-  await type('PIN', '1111');
-  await press('Unlock');
+  await typeIn('PIN', '1111');
+  await tap('Unlock');
   await screen.findByText('That is not your PIN.');
   expect(JSON.parse(await keystore.read('app-lock'))).toMatchObject({ failures: 1 });
 
-  await press('Use my recovery phrase');
-  await type('Recovery phrase', `${'abandon '.repeat(23)}art`);
-  await press('Unlock');
+  await tap('Use my recovery phrase');
+  await typeIn('Recovery phrase', `${'abandon '.repeat(23)}art`);
+  await tap('Unlock');
   await screen.findByText(/not the one for this vault/);
   expect(screen.queryByText('Maple Street')).toBeNull();
 
@@ -137,6 +136,6 @@ test('a lock that cannot be read keeps the vault shut', async () => {
 
   await heading('Your vault did not open');
   expect(screen.queryByText('Maple Street')).toBeNull();
-  await press('Try again');
+  await tap('Try again');
   await heading('Maple Street');
 });

@@ -4,9 +4,9 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { phone } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
+import { tap } from '../../../../test/taps';
 import { vault } from '../../../store';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const items = [{ template: 'code', title: 'Alarm', values: { code: '0042' } }];
 
 // The library's own mock always picks this folder.
@@ -22,27 +22,27 @@ test('Home asks for a backup, a full disk leaves no half file, and the backup re
   const folder = pickedFolder();
   const { ids } = await renderApp({ items });
   const phrase = (await vault.getPhrase()).join(' ');
-  await press('Back up now');
+  await tap('Back up now');
 
   phone.diskFull = true;
-  await press('Save the file');
+  await tap('Save the file');
   expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
   expect(folder.list()).toEqual([]);
 
   phone.diskFull = false;
-  await press('Save the file');
+  await tap('Save the file');
   await screen.findByText('Backup made');
-  await press('Back');
+  await tap('Back');
   await screen.findByRole('button', { name: 'Settings' });
   expect(screen.queryByText('Back up your vault')).toBeNull();
 
   const [file] = folder.list();
   phone.picks.push({ bytes: await file.bytes(), name: file.name });
   await vault.signOut();
-  await press('Restore a backup');
-  await press('Choose a file');
+  await tap('Restore a backup');
+  await tap('Choose a file');
   fireEvent.changeText(await screen.findByLabelText('Recovery phrase'), phrase);
-  await press('Restore');
+  await tap('Restore');
 
   await screen.findByText('Your backup is restored');
   expect(vault.getRecord(ids[0]).data.fields[0].value).toBe('0042');
@@ -55,16 +55,16 @@ test('the readable export is made only after an unlock', async () => {
   phone.biometrics = 'accepts';
   phone.shared.length = 0;
   await renderApp({ items });
-  await press('Settings');
-  await press(/^Readable export/);
+  await tap('Settings');
+  await tap(/^Readable export/);
 
   phone.biometrics = 'refuses';
-  await press('Send to an app');
+  await tap('Send to an app');
   await screen.findByRole('button', { busy: false, name: 'Send to an app' });
   expect(phone.shared).toEqual([]);
 
   phone.biometrics = 'accepts';
-  await press('Send to an app');
+  await tap('Send to an app');
   await screen.findByText('Export made');
   expect(phone.shared).toHaveLength(1);
   expect(strFromU8(unzipSync(phone.shared[0].bytes)['binder.html'])).toContain('0042');

@@ -1,12 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { phone, setAppState } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
 import { addAttachment } from '../../../../test/seed';
 import { tap, tapAs } from '../../../../test/taps';
 import { vault } from '../../../store';
-
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
 test('Emergency prints and shares as a PDF, with a photo and a secret only once they are ticked', async () => {
   const fields = [{ label: 'Padlock', secret: true, value: '0042' }];
@@ -15,20 +13,20 @@ test('Emergency prints and shares as a PDF, with a photo and a secret only once 
     prepare: ({ ids }) =>
       addAttachment(vault, ids[0], { bytes: new Uint8Array([1, 2, 3]), mime: 'image/png', name: 'Valve' }),
   });
-  await press(/^Emergency(?! &)/);
-  await press(/Print/);
+  await tap(/^Emergency(?! &)/);
+  await tap(/Print/);
   await screen.findByText('No secret fields will be printed.');
 
-  await press('Print');
+  await tap('Print');
   await waitFor(() => expect(phone.printed).toHaveLength(1));
   expect(phone.printed[0]).toContain('Under the stairs');
   expect(phone.printed[0]).not.toMatch(/0042|Diary|<img/);
 
-  await press('Change what is on it');
-  await press(/Padlock/, 'checkbox');
-  await press(/Valve/, 'checkbox');
-  await press('Preview 1 selected');
-  await press('Share PDF');
+  await tap('Change what is on it');
+  await tapAs('checkbox', /Padlock/);
+  await tapAs('checkbox', /Valve/);
+  await tap('Preview 1 selected');
+  await tap('Share PDF');
   await waitFor(() => expect(phone.shared).toHaveLength(1));
   expect(phone.shared[0].name).toMatch(/^sheet-.*\.pdf$/);
   expect(Buffer.from(phone.shared[0].bytes).toString()).toMatch(/0042.*data:image\/png;base64,AQID/s);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { Linking, Platform } from 'react-native';
 
@@ -6,15 +6,14 @@ import { synced, until } from '../../../../test/household';
 import { phone, setAppState } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
 import { categoryId } from '../../../../test/seed';
+import { tap, typeIn } from '../../../../test/taps';
 import { vault } from '../../../store';
 import { listDrafts } from '../../../store/drafts';
 
 const SECRET = 'a"b\'c--d...';
 const WIFI = { pinned: true, template: 'wifi', title: 'Home Wi-Fi', values: { network: 'Maple', password: SECRET } };
 
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 const input = (label) => screen.findByLabelText(label);
-const type = async (label, text) => fireEvent.changeText(await input(label), text);
 const everythingDrawn = () =>
   JSON.stringify(screen.toJSON(), (key, value) =>
     key === 'props' ? Object.values(value).filter((prop) => typeof prop === 'string') : value,
@@ -24,23 +23,23 @@ const isDrawn = (text) => everythingDrawn().includes(JSON.stringify(text).slice(
 test('V8: a secret is masked until tapped and again on return; V1: an edit keeps its bytes', async () => {
   const { ids } = await renderApp({ items: [WIFI] });
 
-  await press('Copy Password of Home Wi-Fi');
+  await tap('Copy Password of Home Wi-Fi');
   await waitFor(async () => expect(await getStringAsync()).toBe(SECRET));
 
-  await press(/^Home Wi-Fi/);
+  await tap(/^Home Wi-Fi/);
   await screen.findByRole('button', { name: 'Show Password' });
   expect(isDrawn(SECRET)).toBe(false);
 
-  await press('Show Password');
+  await tap('Show Password');
   await screen.findByText(SECRET);
   await act(() => setAppState('background'));
   await act(() => setAppState('active'));
   expect(isDrawn(SECRET)).toBe(false);
 
-  await press('Edit');
-  await type('Title', 'Upstairs');
+  await tap('Edit');
+  await typeIn('Title', 'Upstairs');
   expect(isDrawn(SECRET)).toBe(false);
-  await press('Show Password');
+  await tap('Show Password');
   expect((await input('Password')).props).toMatchObject({
     autoCapitalize: 'none',
     autoComplete: 'off',
@@ -50,7 +49,7 @@ test('V8: a secret is masked until tapped and again on return; V1: an edit keeps
     value: SECRET,
   });
 
-  await press('Save');
+  await tap('Save');
   await screen.findByRole('heading', { name: 'Upstairs' });
   expect(vault.getRecord(ids[0]).data.fields[1].value).toBe(SECRET);
 });
@@ -59,13 +58,13 @@ test('fields have their keyboards and open other apps, and a failed save loses n
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await renderApp();
 
-  await press('Add your first item');
-  await press('Contact');
-  await press('More fields');
-  await type('Title', 'Plumber');
-  await type('Phone', '555-0100 ext. 4');
-  await type('Email', 'pat@example.org');
-  await type('Address', '1 Elm St');
+  await tap('Add your first item');
+  await tap('Contact');
+  await tap('More fields');
+  await typeIn('Title', 'Plumber');
+  await typeIn('Phone', '555-0100 ext. 4');
+  await typeIn('Email', 'pat@example.org');
+  await typeIn('Address', '1 Elm St');
   expect((await input('Phone')).props.keyboardType).toBe('phone-pad');
   expect((await input('Email')).props.keyboardType).toBe('email-address');
 
@@ -75,14 +74,14 @@ test('fields have their keyboards and open other apps, and a failed save loses n
   await act(() => setAppState('active'));
 
   phone.diskFull = true;
-  await press('Save');
+  await tap('Save');
   await screen.findByText(/^Not saved\. This device is out of space/);
   phone.diskFull = false;
-  await press('Save');
+  await tap('Save');
 
-  await press('Call 555-0100 ext. 4');
-  await press('Write to pat@example.org');
-  await press('Open 1 Elm St in maps');
+  await tap('Call 555-0100 ext. 4');
+  await tap('Write to pat@example.org');
+  await tap('Open 1 Elm St in maps');
   expect(openURL.mock.calls.flat()).toEqual([
     'tel:5550100,4',
     'mailto:pat@example.org',
@@ -99,15 +98,15 @@ test('a teen reads and copies, is offered no change, and finds nothing that is c
   expect(screen.queryByText('Financial & Legal')).toBeNull();
   expect(screen.queryByLabelText('Add item')).toBeNull();
 
-  await type('Search', 'savings');
+  await typeIn('Search', 'savings');
   await screen.findByText('Nothing found');
-  await type('Search', '');
+  await typeIn('Search', '');
 
-  await press(/^Home & Utilities/);
+  await tap(/^Home & Utilities/);
   await screen.findByRole('heading', { name: 'Home & Utilities' });
   expect(screen.queryByLabelText('Add item')).toBeNull();
 
-  await press(/^Home Wi-Fi/);
+  await tap(/^Home Wi-Fi/);
   await screen.findByRole('button', { name: 'Copy Password' });
   expect(screen.queryByRole('button', { name: /^(Edit|Unpin|More)$/ })).toBeNull();
 });
@@ -117,14 +116,14 @@ test('with no server, what has lain in the trash for 30 days goes only after a q
   const now = Date.now.bind(Date);
   const later = jest.spyOn(Date, 'now').mockImplementation(() => now() + 31 * 24 * 60 * 60 * 1000);
 
-  await press('Settings');
-  await press(/^Trash/);
+  await tap('Settings');
+  await tap(/^Trash/);
   await screen.findByText('1 thing has been here for over 30 days.');
-  await press('Delete for good');
+  await tap('Delete for good');
   await screen.findByText('This cannot be undone.');
   expect(vault.getRecord(ids[0]).state).toBe('trashed');
 
-  await press('Delete for good');
+  await tap('Delete for good');
   await screen.findByText('The trash is empty');
   expect(vault.getRecord(ids[0])).toBeUndefined();
   later.mockRestore();
@@ -132,15 +131,15 @@ test('with no server, what has lain in the trash for 30 days goes only after a q
 
 test('an edit that is saved after its category has closed leads to where it is kept', async () => {
   const { admin } = await renderApp({ items: [WIFI], role: 'adult' });
-  await press(/^Home Wi-Fi/);
-  await press('Edit');
-  await type('Notes', 'In the attic');
+  await tap(/^Home Wi-Fi/);
+  await tap('Edit');
+  await typeIn('Notes', 'In the attic');
 
   await admin.setAccess({ access: { [categoryId(admin)]: { adult: 'none' } } });
   await until(vault, ({ household }) => household.categories.length === 6);
-  await press('Save');
+  await tap('Save');
   await screen.findByText('Your change is kept on this device');
-  await press('Review');
+  await tap('Review');
 
   expect(await screen.findByText('In the attic')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save to another category' })).toBeOnTheScreen();

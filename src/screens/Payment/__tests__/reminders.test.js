@@ -7,10 +7,9 @@ import { setAppState } from '../../../../test/phone';
 import { payment } from '../../../../test/plans';
 import { renderApp } from '../../../../test/renderApp';
 import { addRecords } from '../../../../test/seed';
+import { tap } from '../../../../test/taps';
 import { shiftDay, today } from '../../../modules/days';
 import { vault } from '../../../store';
-
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 const scheduled = () => [...phone.pending.values()].sort((a, b) => a.trigger.date - b.trigger.date);
 
@@ -29,14 +28,14 @@ test('acceptance 7: paying 31 January gives the last day of February, and a remi
   await renderApp(adding(payment({ nextDue: '2099-01-31' })));
   await expectFirst('2099-01-28T09:00');
 
-  await press(/Home loan/);
-  await press('Mark paid');
+  await tap(/Home loan/);
+  await tap('Mark paid');
 
   expect(await screen.findByText('Feb 28, 2099')).toBeOnTheScreen();
   await expectFirst('2099-02-25T09:00');
   expect(scheduled()[0].content).toEqual({ body: 'Feb 28, 2099', sound: true, title: 'Home loan is due in 3 days' });
 
-  await press('Undo');
+  await tap('Undo');
   await expectFirst('2099-01-28T09:00');
 
   await vault.signOut();
@@ -59,20 +58,20 @@ test('acceptance 8: with notifications denied, a payment due tomorrow shows a ba
 test('notifications are asked for on saving a payment, once, and after a refusal Settings leads to the system', async () => {
   phone.answer = 'denied';
   await renderApp(adding(payment({ nextDue: '2099-01-31' })));
-  await press(/Home loan/);
+  await tap(/Home loan/);
   expect(phone.asked).toBe(0);
 
   for (const note of ['Refused here', 'Not asked again']) {
-    await press('Edit');
+    await tap('Edit');
     fireEvent.changeText(await screen.findByLabelText('Note'), note);
-    await press('Save');
+    await tap('Save');
     await screen.findByText(note);
     await waitFor(() => expect(phone.asked).toBe(1));
   }
 
-  await press('Back');
-  await press('Settings');
-  await press(/^Notifications/);
+  await tap('Back');
+  await tap('Settings');
+  await tap(/^Notifications/);
   expect([phone.asked, Linking.openSettings.mock.calls.length]).toEqual([1, 1]);
 });
 
@@ -80,8 +79,8 @@ test('Settings asks for notifications too, and on Android a silenced channel bri
   const day = shiftDay(today(), 1);
   await renderApp(adding(payment({ nextDue: day, remindDaysBefore: 0 })));
   await screen.findByText('A payment is due');
-  await press('Settings');
-  await press(/^Notifications/);
+  await tap('Settings');
+  await tap(/^Notifications/);
   await expectFirst(`${day}T09:00`);
   expect(screen.queryByText('A payment is due', { includeHiddenElements: true })).toBeNull();
   if (Platform.OS === 'ios') return;

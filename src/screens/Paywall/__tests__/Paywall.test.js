@@ -1,15 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { shop } from 'expo-iap';
 
 import { setAppState } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
+import { tap } from '../../../../test/taps';
 import { vault } from '../../../store';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
 const openPaywall = async () => {
-  await press('Settings');
-  await press(/^Subscription/);
+  await tap('Settings');
+  await tap(/^Subscription/);
 };
 
 const expectPlan = (name) => waitFor(() => expect(vault.getState().plan.name).toBe(name));
@@ -25,8 +24,8 @@ test('with sync off the store decides: a retry while it is unreachable, a late p
   expect(await screen.findByText(/The store can’t be reached/)).toBeOnTheScreen();
 
   shop.reachable = true;
-  await press('Try again');
-  await press('Subscribe for €2,99 a month');
+  await tap('Try again');
+  await tap('Subscribe for €2,99 a month');
   expect(await screen.findByText(/waiting for payment/)).toBeOnTheScreen();
   expect(vault.getState().plan.name).toBe('free');
 
@@ -42,8 +41,8 @@ test('with sync off the store decides: a retry while it is unreachable, a late p
 
 test('Restore purchases brings Premium to a new phone', async () => {
   await renderApp();
-  await press('Settings');
-  await press('Restore purchases');
+  await tap('Settings');
+  await tap('Restore purchases');
   expect(await screen.findByText('No subscription was found to restore.')).toBeOnTheScreen();
 
   shop.purchases.push({
@@ -53,7 +52,7 @@ test('Restore purchases brings Premium to a new phone', async () => {
     purchaseToken: 'earlier',
     transactionDate: Date.now(),
   });
-  await press('Restore purchases');
+  await tap('Restore purchases');
   await expectPlan('premium');
 });
 

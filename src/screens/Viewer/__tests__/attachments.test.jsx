@@ -8,13 +8,13 @@ import { phone } from '../../../../test/phone';
 import { heicHeaded, join, PLACE, taggedJpeg } from '../../../../test/pictures';
 import { renderApp } from '../../../../test/renderApp';
 import { addAttachment } from '../../../../test/seed';
+import { tap } from '../../../../test/taps';
 import { openVault, store, vault } from '../../../store';
 import { lockChanged } from '../../../store/lock';
 
 const VALVE = { pinned: true, title: 'Water valve' };
 const POLICY = { bytes: new Uint8Array(pdfOf([{ text: 'Policy' }])), mime: 'application/pdf', name: 'Póliza #2 50%' };
 
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 const attachments = () => vault.getRecords().filter(({ kind }) => kind === 'attachment');
 
 const filesIn = (folder) =>
@@ -23,8 +23,8 @@ const sealedFiles = () => filesIn(new Directory(Paths.document, 'attachments'));
 
 const pick = async (source, ...picks) => {
   phone.picks = picks.map((each) => ({ ...each, bytes: new Uint8Array(each.bytes) }));
-  await press('Attach a photo or PDF');
-  await press(new RegExp(source));
+  await tap('Attach a photo or PDF');
+  await tap(new RegExp(source));
 };
 
 // Calls one of the functions that the page in the web view is given, and resolves to its answer.
@@ -39,8 +39,8 @@ const askFromPage = async (actionId, ...args) => {
 
 test('A1, A2: files, HEIC and the camera attach in the form, refusals leave it unharmed, and no copy stays', async () => {
   await renderApp({ items: [VALVE] });
-  await press(/^Water valve/);
-  await press('Edit');
+  await tap(/^Water valve/);
+  await tap('Edit');
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Main valve');
 
   phone.cameraRefused = true;
@@ -62,7 +62,7 @@ test('A1, A2: files, HEIC and the camera attach in the form, refusals leave it u
   await waitFor(() => expect(filesIn(Paths.cache)).toEqual([]));
   expect([attachments(), phone.pictures]).toEqual([[], 0]);
 
-  await press('Save');
+  await tap('Save');
   await screen.findByRole('heading', { name: 'Main valve' });
   const saved = attachments().sort((a, b) => a.data.name.localeCompare(b.data.name));
   expect(saved.map(({ data }) => [data.name.replace(/Photo.*/, 'Photo'), data.mime, 'thumbnail' in data])).toEqual([
@@ -80,16 +80,16 @@ test('A1, A2: files, HEIC and the camera attach in the form, refusals leave it u
 
 test('discarding a form frees the files that were picked for it', async () => {
   await renderApp({ items: [VALVE] });
-  await press(/^Water valve/);
-  await press('Edit');
+  await tap(/^Water valve/);
+  await tap('Edit');
   await screen.findByLabelText('Title');
   await pick('Choose a file', POLICY);
-  await press(/^Open Póliza/);
+  await tap(/^Open Póliza/);
   expect(await askFromPage('fileUrl')).toContain(join(POLICY.bytes).toString('base64'));
 
-  await press('Back');
-  await press('Back');
-  await press('Discard');
+  await tap('Back');
+  await tap('Back');
+  await tap('Discard');
   await waitFor(() => expect(sealedFiles()).toEqual([]));
 });
 
@@ -97,11 +97,11 @@ test('the viewer asks for a password, shares, and leaves nothing behind when it 
   await renderApp({ items: [VALVE], prepare: ({ ids }) => addAttachment(vault, ids[0], POLICY) });
   const setLocked = (locked) => store.dispatch(lockChanged({ locked, screenLock: locked }));
   const share = async () => {
-    await press('Share');
+    await tap('Share');
     await waitFor(() => expect(filesIn(Paths.cache)).toHaveLength(1));
   };
-  await press(/^Water valve/);
-  await press(/^Open Póliza/);
+  await tap(/^Water valve/);
+  await tap(/^Open Póliza/);
 
   // Nothing in the viewer needs room on the disk.
   phone.diskFull = true;
@@ -112,7 +112,7 @@ test('the viewer asks for a password, shares, and leaves nothing behind when it 
 
   await askFromPage('onStatus', { failure: 'password' });
   fireEvent.changeText(await screen.findByLabelText('PDF password'), 'sesame');
-  await press('Open');
+  await tap('Open');
   expect((await screen.findByTestId('web-view')).props.injectedJavaScriptObject.initialProps.props).toEqual({
     name: POLICY.name,
     password: 'sesame',
@@ -129,7 +129,7 @@ test('the viewer asks for a password, shares, and leaves nothing behind when it 
 
   setLocked(false);
   await share();
-  await press('Back');
+  await tap('Back');
   await waitFor(() => expect(filesIn(Paths.cache)).toEqual([]));
 });
 
@@ -138,10 +138,10 @@ test('past the plan’s limit the Paywall opens, and the files that fit are kept
     for (let count = 0; count < 9; count += 1) await addAttachment(vault, ids[0], POLICY);
   };
   await renderApp({ items: [VALVE], prepare: fill });
-  await press(/^Water valve/);
+  await tap(/^Water valve/);
   await pick('Choose a file', { ...POLICY, name: 'Tenth' }, { ...POLICY, name: 'Eleventh' });
   await screen.findAllByRole('heading', { name: /Premium/ });
-  await press('Back');
+  await tap('Back');
 
   await screen.findByText('Not attached: Eleventh');
   await screen.findByRole('button', { name: 'Open Tenth, On this device' });
@@ -153,11 +153,11 @@ test('A3: a teen sees that a file is on its way, it opens by itself on arriving,
   const { admin, ids } = await renderApp({ items: [VALVE], role: 'teen' });
   admin.intercept = (url, options, send) => (url.includes('/attachments/') ? Promise.reject() : send(url, options));
   await addAttachment(admin, ids[0], POLICY);
-  await press(/^Water valve/);
+  await tap(/^Water valve/);
   await screen.findByRole('button', { name: /Waiting for the device that added it$/ });
   expect(screen.queryByRole('button', { name: /^(Attach|Options for)/ })).toBeNull();
 
-  await press(/^Open Póliza/);
+  await tap(/^Open Póliza/);
   await screen.findByText('This file is on its way');
   admin.intercept = undefined;
   await synced(admin);
