@@ -67,6 +67,21 @@ describe('what is added to an item after moving it stays out of its old category
   });
 });
 
+test('a lost move that is made again does not hold up an edit that waits behind it', async () => {
+  const scene = await openItem();
+  const { admin, hide, id, other, server } = scene;
+  const backup = await server.snapshot();
+
+  await hide(admin);
+  await admin.syncNow();
+  await addSecrets(admin, id);
+  await server.restore(backup);
+  await editItem(other, id, { title: 'Wall safe' });
+  await other.syncNow();
+
+  await expectHidden(scene);
+});
+
 test('a move made offline does not bring back out what someone has hidden since', async () => {
   const scene = await openItem();
   const { admin, hide, id, other } = scene;

@@ -13,7 +13,7 @@ const isIn = (row, step) =>
 
 // After an edit has become a conflict copy, the steps that built on that edit belong to the copy.
 const follow = (step, target) => {
-  if (!target || step.type === 'restore' || step.type === 'create') return {};
+  if (!target || step.restored || step.type === 'restore' || step.type === 'create') return {};
 
   const builtOnIt = target.whole || (step.base && dequal(step.base, target.data));
   if (!builtOnIt && step.type !== 'move') return {};
