@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import React, { memo, useCallback, useDeferredValue, useMemo } from 'react';
+import React, { useCallback, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { SecretRow } from './components/SecretRow';
@@ -17,7 +17,9 @@ const { exposed } = TEXT.family;
 
 const renderItem = ({ item }) => <SecretRow item={item} />;
 
-const Secrets = memo(function Secrets({ id, items }) {
+const Exposed = ({ route }) => {
+  const { id } = route.params;
+  const items = useSelector(selectItems);
   const household = useSelector(selectHousehold);
   const { error, value } = useFetched(useCallback(async () => ({ ids: await readExposure(id) }), [id]));
 
@@ -42,12 +44,7 @@ const Secrets = memo(function Secrets({ id, items }) {
       {loaded && !known && <Text caption>{exposed.guessed}</Text>}
     </ListScreen>
   );
-});
-
-Secrets.propTypes = { id: PropTypes.string.isRequired, items: PropTypes.array.isRequired };
-
-// Re-encrypting replaces every record while this screen is open, so the list follows only when there is time.
-const Exposed = ({ route }) => <Secrets id={route.params.id} items={useDeferredValue(useSelector(selectItems))} />;
+};
 
 Exposed.propTypes = { route: PropTypes.object.isRequired };
 

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import { currentRow } from './rows.js';
 import { COUNTED } from '../../../protocol/limits.js';
 import { hasContent } from '../../../protocol/records.js';
@@ -12,6 +14,10 @@ const isLocked = ({ locked }) => locked;
 const copyOf = (vault, id) => vault.shown.get(id) ?? vault.names.get(id);
 
 const tableFor = (vault, { kind }) => (kind === 'name' ? vault.names : vault.shown);
+
+// A rotation replaces every row, and no screen needs to hear of that.
+const isReencrypted = (old, copy) =>
+  old.keyId !== copy.keyId && dequal({ ...old, keyId: copy.keyId, seq: copy.seq }, copy);
 
 // Gives true if that changes what is shown.
 const show = (vault, id, next) => {
@@ -29,7 +35,7 @@ const show = (vault, id, next) => {
   if (old && old.kind !== copy?.kind) tableFor(vault, old).delete(id);
   if (copy) tableFor(vault, copy).set(id, copy);
 
-  return true;
+  return !(old && copy && isReencrypted(old, copy));
 };
 
 const hold = (vault, id, rows) => {
