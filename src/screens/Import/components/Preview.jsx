@@ -57,6 +57,7 @@ const Preview = ({ first, name, read, onBack, onImport }) => {
       }
       initialNumToRender={4}
       keyExtractor={({ row }) => String(row)}
+      maxToRenderPerBatch={2}
       renderItem={({ item }) =>
         item.reason ? (
           <Row caption={item.reason} glyph={GLYPH.warning} lines={0} title={words.row(item.row, item.title)} />
