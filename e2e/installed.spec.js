@@ -144,6 +144,17 @@ test('a new version waits while the app is in use, and takes over at the next st
   await standIn.close();
 });
 
+test('a cipher that fails to load is not taken for a lost key, and can be tried again', async ({ openPhone, seed }) => {
+  const page = await openPhone(await seed({ items: ITEMS }), { serviceWorkers: 'block' });
+  await page.route(/heavyWork/, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(TEXT.common.opening.failed.title)).toBeVisible();
+
+  await page.unroute(/heavyWork/);
+  await page.getByRole('button', { name: TEXT.common.retry }).click();
+  await expect(page.getByText('Home Wi-Fi')).toBeVisible();
+});
+
 test('Home loads at most 500 KB of compressed JavaScript', async ({ openPhone, seed }, testInfo) => {
   const page = await openPhone(await seed({ items: ITEMS }), { serviceWorkers: 'block' });
   const paths = new Set();

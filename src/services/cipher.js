@@ -8,32 +8,30 @@ import {
   getRandomValues,
 } from 'expo-crypto';
 
-import { decryptAscii } from './ascii';
-import { paced } from './pace';
+import { SEAL_OVERHEAD } from '../../protocol/limits';
+
+const decrypt = (key, sealed, additionalData, output) =>
+  aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData, output });
 
 // Android returns its whole output buffer, which can end in zero bytes that were never part of the message.
-const opening = (decrypt, cut) =>
-  paced(async (key, bytes, associated) => {
-    const sealed = AESSealedData.fromCombined(bytes);
-    const opened = await decrypt(sealed, key, { additionalData: associated });
-
-    return cut(opened, bytes.length - sealed.ivSize - sealed.tagSize);
-  });
+const lengthIn = (sealed) => sealed.length - SEAL_OVERHEAD;
 
 const cipher = {
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
 
-  sha256: paced(async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes))),
+  sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
 
   importKey: (bytes) => AESEncryptionKey.import(bytes),
 
-  seal: paced(async (key, bytes, associated) =>
+  seal: async (key, bytes, associated) =>
     (await aesEncryptAsync(bytes, key, { additionalData: associated })).combined(),
-  ),
 
-  open: opening(aesDecryptAsync, (bytes, length) => bytes.subarray(0, length)),
+  open: async (key, sealed, associated) =>
+    (await decrypt(key, sealed, associated, 'bytes')).subarray(0, lengthIn(sealed)),
 
-  openAscii: opening(decryptAscii, (text, length) => text.slice(0, length)),
+  // Expo's TextDecoder is JavaScript that looks at every byte. By way of base64, native code does all the work.
+  openAscii: async (key, sealed, associated) =>
+    atob(await decrypt(key, sealed, associated, 'base64')).slice(0, lengthIn(sealed)),
 };
 
 export { cipher };

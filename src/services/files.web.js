@@ -3,16 +3,20 @@ import { rethrowDiskFull } from './modules/diskFull';
 import { failure } from '../modules/failure';
 import { apiAnswer, uploadHeaders } from './modules/uploads';
 
+// As blobs, which a browser stores, sends and receives without copying them on the main thread.
 const stored = browserStore('attachments');
 
-const write = (name, bytes) => stored.put(name, bytes).catch(rethrowDiskFull);
+const write = (name, content) => stored.put(name, new Blob([content])).catch(rethrowDiskFull);
 
-const read = async (name) => {
-  const bytes = await stored.get(name);
-  if (!bytes) throw failure('not-found');
+const find = async (name) => {
+  const file = await stored.get(name);
+  if (!file) throw failure('not-found');
 
-  return bytes;
+  return file;
 };
+
+// A stored file is a blob or plain bytes.
+const read = async (name) => new Uint8Array(await new Blob([await find(name)]).arrayBuffer());
 
 // XMLHttpRequest, because fetch cannot report an upload's progress.
 const transfer = (method, { url, headers, signal, onProgress }, body) =>
@@ -23,7 +27,7 @@ const transfer = (method, { url, headers, signal, onProgress }, body) =>
     const abort = () => request.abort();
 
     request.open(method, url);
-    request.responseType = 'arraybuffer';
+    request.responseType = 'blob';
     Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
 
     (body ? request.upload : request).onprogress = ({ loaded, total }) => total > 0 && onProgress?.(loaded / total);
@@ -33,19 +37,18 @@ const transfer = (method, { url, headers, signal, onProgress }, body) =>
     request.onloadend = () => signal?.removeEventListener('abort', abort);
     signal?.addEventListener('abort', abort);
 
-    // Plain bytes would be copied on the main thread.
-    request.send(body && new Blob([body]));
+    request.send(body);
   });
 
 const answerOf = (request) => apiAnswer(request.status, request.getAllResponseHeaders().match(/^[^:\s]+/gm) ?? []);
 
 const upload = async (name, request) =>
-  answerOf(await transfer('PUT', { ...request, headers: uploadHeaders(request.headers) }, await read(name)));
+  answerOf(await transfer('PUT', { ...request, headers: uploadHeaders(request.headers) }, await find(name)));
 
 const download = async (name, request) => {
   const finished = await transfer('GET', request);
   const answer = answerOf(finished);
-  if (answer.status === 200) await write(name, new Uint8Array(finished.response));
+  if (answer.status === 200) await write(name, finished.response);
 
   return answer;
 };
