@@ -19,6 +19,8 @@ const family = async ({ open, seed, server }) => {
   await tap('Close', new RegExp(`^${name}`));
   await visit('approve', 'The words match');
   await expect(page.getByRole('radio', { name: 'Teen' })).toBeInViewport({ ratio: 1 });
+  await page.getByRole('button', { name: 'The words match: approve' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('group').last()).toBeInViewport({ ratio: 1 });
   await tap('Back', /^Jamie/);
   await visit('member', 'Remove from household');
   await tap('Remove from household');

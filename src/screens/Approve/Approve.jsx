@@ -45,30 +45,24 @@ const Approve = ({ route }) => {
     if ((await attempt(() => vault.decline(id))).ok) leave();
   };
 
+  // The buttons come after the words and scroll with them, so that on a small screen nobody approves words unseen.
   return (
-    <Screen
-      footer={
-        <>
-          {!confirmed && (
-            <Text aria-live="polite" caption center muted>
-              {approve.unconfirmed(name)}
-            </Text>
-          )}
-          <Button accent disabled={!confirmed} onPress={handleApprove}>
-            {approve.action}
-          </Button>
-          <Button plain small onPress={handleDecline}>
-            {approve.decline}
-          </Button>
-        </>
-      }
-      subtitle={email}
-      title={approve.title(name)}
-    >
+    <Screen subtitle={email} title={approve.title(name)}>
       {failure}
       <RoleChoice value={role} onChange={setRole} />
       <Text>{approve.text(name)}</Text>
       <CheckWords words={words} />
+      {!confirmed && (
+        <Text aria-live="polite" caption center muted>
+          {approve.unconfirmed(name)}
+        </Text>
+      )}
+      <Button accent disabled={!confirmed} onPress={handleApprove}>
+        {approve.action}
+      </Button>
+      <Button plain small onPress={handleDecline}>
+        {approve.decline}
+      </Button>
     </Screen>
   );
 };
