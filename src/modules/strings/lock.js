@@ -15,7 +15,7 @@ const lock = {
   notUnlocked: 'Not unlocked. Try again, or use your recovery phrase.',
   offer: {
     action: 'Set a PIN',
-    text: 'Without one, anyone who uses this device can read it.',
+    text: 'Without a lock, anyone who uses this device can read it.',
     title: 'Lock your vault',
   },
   pin: 'PIN',
