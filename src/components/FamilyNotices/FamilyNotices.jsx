@@ -25,7 +25,12 @@ const FamilyNotices = () => {
 
   return (
     <>
-      {removed && <Banner {...notices.removed(removed)} onDismiss={() => attempt(() => vault.dismissRemoval())} />}
+      {removed && (
+        <Banner
+          {...(removed.replaced ? notices.replaced : notices.removed(removed))}
+          onDismiss={() => attempt(() => vault.dismissRemoval())}
+        />
+      )}
       {stranded > 0 && (
         <Banner action={opening('sync', notices.review)} glyph={GLYPH.syncProblem} title={notices.unsent(stranded)} />
       )}

@@ -239,6 +239,10 @@ const family = {
       } removed you, so its items were erased from this device. To come back, ask for a new invite.`,
       title: household ? `You are no longer in “${household}”` : 'You are no longer in the household',
     }),
+    replaced: {
+      text: 'That was done on another device, so the household’s items were erased from this one. To get them back, enter your new recovery phrase.',
+      title: 'Your identity was replaced',
+    },
     review: 'Review',
     unsent: (amount) => `${count(amount, 'change')} of yours had not been sent`,
   },

@@ -23,17 +23,23 @@ const queuesWithout = (vault, dropped) => {
   return new Map([...queues, ...withRestores(queues, stranded)]);
 };
 
-const dropHousehold = (vault, heads) => {
+// What to tell a member whom `heads` no longer list. Someone who left needs no telling.
+const removalIn = (vault, heads) => {
   const { member } = vault.identity;
-  const { by } = heads.findLast(
-    (head, index) => !head.members[member] && (heads[index - 1] ?? headOf(vault)).members[member],
-  );
-  const names = Object.assign({}, ...[headOf(vault), ...heads].map(({ members }) => members));
+  const chain = [headOf(vault), ...heads];
+  const last = chain.findLastIndex(({ members }) => members[member]);
+  const [before, { by, members }] = chain.slice(last);
+  const household = vault.names.get(householdCategory(headOf(vault)))?.data?.name ?? '';
+  if (by !== member) return { by: (members[by] ?? before.members[by])?.name ?? '', household };
+
+  return Object.keys(members).some((id) => !before.members[id]) ? { household, replaced: true } : null;
+};
+
+const dropHousehold = (vault, heads) => {
   const dropped = Object.keys(headOf(vault).categories);
   const queues = queuesWithout(vault, dropped);
   vault.meta.intents.forEach((id) => queues.set(id, []));
-  const household = vault.names.get(householdCategory(headOf(vault)))?.data?.name ?? '';
-  const removed = by === member ? null : { by: names[by]?.name ?? '', household };
+  const removed = removalIn(vault, heads);
 
   interrupt(vault);
 

@@ -179,6 +179,7 @@ test('a device whose identity was replaced elsewhere takes the new phrase, and s
   await other.syncNow();
   setNetwork('WIFI');
 
+  await sees('Your identity was replaced');
   await sees('1 change of yours had not been sent');
   await tap('Review');
   await sees('You are no longer in its household');
