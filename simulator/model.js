@@ -102,10 +102,18 @@ const createModel = () => {
     const categories = phone.device.getState().household?.categories.map(({ id }) => id) ?? [];
     assert(!model.leak, model.leak);
 
+    // A move to a category that has since closed is refused. Its author's phone alone shows what was typed after it, as
+    // unsent, where the record was.
+    const staysPut = (save, { category, unsent }) =>
+      unsent && save.phone === phone && !categories.includes(save.madeIn) && save.line.places.has(category);
+
     for (const record of phone.device.getRecords()) {
       const save = saves.get(tokenOf(record));
       assert(categories.includes(record.category), `${phone.name} shows a record of a closed category`);
-      assert(!save || belongs(save, record.category), `${tokenOf(record)} is in a category where nobody put it`);
+      assert(
+        !save || belongs(save, record.category) || staysPut(save, record),
+        `${tokenOf(record)} is in a category where nobody put it`,
+      );
     }
   };
 

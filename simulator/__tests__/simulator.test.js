@@ -10,7 +10,7 @@ const expectClean = async (seed, options) => {
   expect(faults.size).toBeGreaterThan(2);
 };
 
-const SEEDS = [1, 2, 12, 15, 31, 495, 742, 777, 833, 4023];
+const SEEDS = [1, 2, 12, 15, 31, 495, 742, 777, 801, 833, 4023];
 
 test.each(SEEDS)('seed %i converges and loses nothing', (seed) => expectClean(seed), 180000);
 
