@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { prepareSearch, searchForgiving, searchItems } from '../../../modules/search';
@@ -17,7 +17,7 @@ const useSearch = (query) => {
     searchForgiving(records, query)
       // Where MiniSearch cannot be fetched, the exact answer stands.
       .catch(() => exact)
-      .then((result) => wanted && setGuess({ ...result, close: true, exact }));
+      .then((result) => wanted && startTransition(() => setGuess({ ...result, close: true, exact })));
 
     return () => {
       wanted = false;
